@@ -1,0 +1,48 @@
+import { clsx } from 'clsx';
+import { Image, type ImageContentFit } from 'expo-image';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon } from './Icon';
+
+export interface MediaSource {
+  uri: string;
+  /** The media key of a server image: its signed link changes, its bytes do not. */
+  cacheKey?: string;
+}
+
+interface MediaImageProps extends PropsWithChildren {
+  source: MediaSource;
+  /** Omit when the image is decorative or its button has a label. */
+  label?: string;
+  contentFit?: ImageContentFit;
+  className?: string;
+  style?: ViewStyle;
+}
+
+/** Shows a placeholder until the image has loaded. `children` are drawn over the image. */
+export function MediaImage({
+  source,
+  label = '',
+  contentFit = 'cover',
+  className,
+  style,
+  children,
+}: MediaImageProps) {
+  return (
+    <View
+      style={style}
+      className={clsx('items-center justify-center overflow-hidden bg-border', className)}>
+      <Icon name="image-outline" color="inputBorder" />
+      <Image
+        source={source}
+        accessible={label !== ''}
+        accessibilityLabel={label}
+        contentFit={contentFit}
+        cachePolicy="memory-disk"
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
+  );
+}
