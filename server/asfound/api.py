@@ -1,0 +1,39 @@
+from fastapi import FastAPI
+
+from asfound.body_limit import BodyLimitMiddleware
+from asfound.error_handlers import add_error_handlers
+from asfound.schemas import ErrorResponse
+from asfound.services import ServerServices
+from asfound.workspaces.router import router as workspaces_router
+
+ROUTERS = [
+    workspaces_router,
+]
+
+
+async def check_health() -> None:
+    """Answer while the process is up. The app uses this route to detect connectivity."""
+
+
+def create_base_app() -> FastAPI:
+    """Return the API without its services, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Asfound API",
+        version="1.0.0",
+        openapi_url=None,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    add_error_handlers(app)
+    app.add_api_route("/health", check_health, status_code=204, tags=["health"])
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(services: ServerServices) -> FastAPI:
+    app = create_base_app()
+    app.state.services = services
+    return app
