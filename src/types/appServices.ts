@@ -34,6 +34,7 @@ export interface PhotoFileStore {
   downloadFile(url: string, fileName: string): Promise<void>;
   getUri(fileName: string): string;
   hasFile(fileName: string): boolean;
+  listFileNames(): string[];
   /** Succeeds when the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
   /** The value for `formData.append('file', part)`. */

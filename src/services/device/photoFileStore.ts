@@ -1,0 +1,58 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { type ImageRef, SaveFormat } from 'expo-image-manipulator';
+
+import { encodeImage, withDecodedImage } from './imageEncoding';
+import { JPEG_QUALITY, THUMBNAIL_EDGE_PX } from '../../constants/images';
+import { MAX_PHOTO_EDGE_PX } from '../../constants/limits';
+import type { PhotoFileStore, StoredPhoto } from '../../types/appServices';
+import type { ImageSize } from '../../utils/imageSize';
+import { getPhotoFileNames } from '../../utils/photoFileNames';
+import { createSerialQueue } from '../../utils/serialQueue';
+
+async function writeJpeg(image: ImageRef, maxEdgePx: number, file: File): Promise<ImageSize> {
+  const { uri, width, height } = await encodeImage(image, maxEdgePx, {
+    format: SaveFormat.JPEG,
+    compress: JPEG_QUALITY,
+  });
+  await new File(uri).move(file, { overwrite: true });
+  return { width, height };
+}
+
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
+}
+
+export function createPhotoFileStore(): PhotoFileStore {
+  // Not the cache directory, which the system purges when storage runs low.
+  const directory = new Directory(Paths.document, 'photos');
+  directory.create({ idempotent: true });
+  const getFile = (fileName: string) => new File(directory, fileName);
+
+  // Decoding a library selection of 20 photos at once would exhaust the phone's memory.
+  const enqueueTask = createSerialQueue();
+
+  async function savePhoto(sourceUri: string, photoId: string): Promise<StoredPhoto> {
+    const fileNames = getPhotoFileNames(photoId);
+    const size = await withDecodedImage(sourceUri, async (image) => {
+      await writeJpeg(image, THUMBNAIL_EDGE_PX, getFile(fileNames.thumbnailFileName));
+      return writeJpeg(image, MAX_PHOTO_EDGE_PX, getFile(fileNames.fileName));
+    });
+    deleteIfExists(new File(sourceUri));
+    return { ...fileNames, ...size };
+  }
+
+  return {
+    savePhoto: (sourceUri, photoId) => enqueueTask(() => savePhoto(sourceUri, photoId)),
+    async downloadFile(url, fileName) {
+      // Android streams into the destination, so an interrupted download leaves a partial file.
+      const temporaryFile = await File.downloadFileAsync(url, new File(Paths.cache, randomUUID()));
+      await temporaryFile.move(getFile(fileName), { overwrite: true });
+    },
+    getUri: (fileName) => getFile(fileName).uri,
+    hasFile: (fileName) => getFile(fileName).exists,
+    listFileNames: () => directory.list().map((entry) => entry.name),
+    deleteFile: async (fileName) => deleteIfExists(getFile(fileName)),
+    getUploadPart: getFile,
+  };
+}
