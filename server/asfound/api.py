@@ -1,5 +1,7 @@
 from fastapi import FastAPI
 
+from asfound.accounts.session_router import router as session_router
+from asfound.auth.router import router as auth_router
 from asfound.body_limit import BodyLimitMiddleware
 from asfound.error_handlers import add_error_handlers
 from asfound.schemas import ErrorResponse
@@ -7,6 +9,8 @@ from asfound.services import ServerServices
 from asfound.workspaces.router import router as workspaces_router
 
 ROUTERS = [
+    auth_router,
+    session_router,
     workspaces_router,
 ]
 

@@ -36,7 +36,3 @@ class SmtpSettings(EnvironmentSettings):
     smtp_password: SecretStr
     mail_from: str
     bounce_address: str
-
-
-class ReleaseSettings(DatabaseSettings, RedisSettings, S3Settings, SmtpSettings):
-    """All settings in one model, so that one error lists every missing variable."""

@@ -9,6 +9,10 @@ from sqlalchemy import NullPool, create_engine, make_url
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 
 
+def check_server_connection(database_url: str) -> None:
+    _execute_on_server(database_url, "SELECT 1")
+
+
 def create_database(database_url: str) -> None:
     """Create the database of `database_url` unless it exists, and apply all migrations."""
     _execute_on_server(database_url, "CREATE DATABASE IF NOT EXISTS {name} CHARACTER SET utf8mb4")

@@ -16,3 +16,11 @@ class DevSettings(DatabaseSettings, RedisSettings):
     api_host: str = "0.0.0.0"
     api_port: int = 8000
     data_directory: Path = Path(__file__).parents[1] / ".data" / "dev"
+
+    @property
+    def storage_directory(self) -> Path:
+        return self.data_directory / "storage"
+
+    @property
+    def mail_directory(self) -> Path:
+        return self.data_directory / "mail"

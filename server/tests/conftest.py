@@ -8,6 +8,7 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
 from asfound.api import create_app
+from asfound.auth.hashing import crypt_context
 from asfound.database import create_session_factory
 from asfound.integrations.events import RedisEventPublisher
 from asfound.integrations.mail import SmtpMailer
@@ -16,8 +17,10 @@ from asfound.services import ServerServices
 from asfound.settings import RedisSettings
 from dev.database import create_database, drop_database, replace_database_name
 from dev.directory_storage import DirectoryStorage
+from dev.redis_keys import delete_redis_keys
 from dev.settings import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL
 from tests.support.accounts import create_signed_in_account, create_signed_in_member
+from tests.support.auth import extract_code
 from tests.support.smtp import SmtpServer
 from tests.support.task_queue import RecordingTaskQueue
 
@@ -25,6 +28,9 @@ collect_ignore = [] if os.environ.get("TEST_S3_ENDPOINT") else ["s3"]
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis_settings.load_profile("seeded")
+
+# The lowest cost that bcrypt accepts: the default one takes 0.2 s a hash.
+crypt_context.update(bcrypt_sha256__rounds=4)
 
 
 @pytest.fixture(scope="session")
@@ -37,6 +43,14 @@ def database_url():
         yield database_url
     finally:
         drop_database(database_url)
+
+
+@pytest.fixture
+def unused_database_url(database_url):
+    """The URL of a database that the test creates itself."""
+    unused_database_url = replace_database_name(database_url, f"asfound_test_{uuid4().hex}")
+    yield unused_database_url
+    drop_database(unused_database_url)
 
 
 @pytest.fixture(scope="session")
@@ -63,10 +77,12 @@ def db_session(session_factory):
 
 @pytest.fixture
 def redis_settings():
-    return RedisSettings(
+    redis_settings = RedisSettings(
         redis_url=os.environ.get("TEST_REDIS_URL", DEFAULT_REDIS_URL),
         redis_key_prefix=f"asfound_test_{uuid4().hex}:",
     )
+    yield redis_settings
+    delete_redis_keys(redis_settings)
 
 
 @pytest.fixture(scope="session")
@@ -139,3 +155,20 @@ def account(create_account):
 @pytest.fixture
 def http_client(account):
     return account.http_client
+
+
+@pytest.fixture
+def request_code(anonymous_http_client, run_pending_tasks, smtp_server):
+    """`request_code(email)` returns the sign-in code that the server mailed."""
+
+    def request_and_read_code(email):
+        anonymous_http_client.post("/auth/code", json={"email": email}).raise_for_status()
+        run_pending_tasks()
+        return extract_code(smtp_server.messages[-1])
+
+    return request_and_read_code
+
+
+@pytest.fixture
+def verify_credentials(anonymous_http_client):
+    return lambda **credentials: anonymous_http_client.post("/auth/verify", json=credentials)

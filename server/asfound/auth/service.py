@@ -5,7 +5,7 @@ from datetime import timedelta
 from hashlib import sha256
 from uuid import UUID
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from asfound.clock import get_current_time
@@ -21,6 +21,10 @@ LAST_USED_RESOLUTION = timedelta(hours=1)
 class UnauthorizedError(ApiError):
     status_code = 401
     code = ErrorCode.UNAUTHORIZED
+
+
+def find_user_by_email(db_session: Session, email: str) -> User | None:
+    return db_session.scalar(select(User).where(User.email == email))
 
 
 def create_auth_session(db_session: Session, user: User) -> str:

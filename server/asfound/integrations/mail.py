@@ -28,24 +28,24 @@ class Mailer(Protocol):
     def send_message(self, message: EmailMessage, recipient: str) -> None:
         """Send `message` to one address, or raise PermanentMailError or TemporaryMailError.
 
-        From, To, Date and Message-ID are added where absent; `message` is not modified.
+        The headers of add_transport_headers are added; `message` is not modified.
         """
 
 
-def add_missing_headers(message: EmailMessage, *, sender: str, recipient: str) -> EmailMessage:
-    """Return a copy of `message` that has From, To, Date and Message-ID."""
+def add_transport_headers(message: EmailMessage, *, sender: str, recipient: str) -> EmailMessage:
+    """Return a copy of `message` with From, To, Date and, unless it has one, a Message-ID."""
     _, sender_address = parseaddr(sender)
-    default_headers = {
+    headers = {
         "From": sender,
         "To": recipient,
         "Date": format_datetime(get_current_time()),
-        "Message-ID": make_msgid(domain=sender_address.rpartition("@")[2]),
+        "Message-ID": message["Message-ID"] or make_msgid(domain=sender_address.split("@")[-1]),
     }
     complete_message = copy(message)
-    for name, default_value in default_headers.items():
+    for name, value in headers.items():
         # `del` rebinds the header list, which the shallow copy shares with `message`.
         del complete_message[name]
-        complete_message[name] = message.get(name, default_value)
+        complete_message[name] = value
     return complete_message
 
 
@@ -68,8 +68,10 @@ class SmtpMailer:
 
     async def _submit_message(self, message: EmailMessage, recipient: str) -> None:
         settings = self._settings
+        message = add_transport_headers(message, sender=settings.mail_from, recipient=recipient)
+        _make_reply_to_ascii(message)
         await aiosmtplib.send(
-            add_missing_headers(message, sender=settings.mail_from, recipient=recipient),
+            message,
             sender=settings.bounce_address,
             recipients=[recipient],
             hostname=settings.smtp_host,
@@ -85,6 +87,17 @@ def _encode_address(address: str) -> str:
     """Punycode the domain, so that only a non-ASCII local part needs SMTPUTF8."""
     validated_address = validate_email(address, check_deliverability=False)
     return validated_address.ascii_email or validated_address.normalized
+
+
+def _make_reply_to_ascii(message: EmailMessage) -> None:
+    """An author's address that needs SMTPUTF8 must not make the client's copy bounce."""
+    reply_to = message["Reply-To"]
+    if reply_to is None or reply_to.addresses[0].addr_spec.isascii():
+        return
+    del message["Reply-To"]
+    encoded_address = _encode_address(reply_to.addresses[0].addr_spec)
+    if encoded_address.isascii():
+        message["Reply-To"] = encoded_address
 
 
 def _classify_reply(reply: aiosmtplib.SMTPResponseException) -> Exception:

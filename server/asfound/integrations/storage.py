@@ -2,7 +2,6 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Protocol
-from urllib.parse import quote
 
 
 class StorageError(Exception):
@@ -27,7 +26,3 @@ class Storage(Protocol):
 
     def create_link(self, key: str, *, download_file_name: str | None = None) -> SignedLink:
         """Sign a link that is valid for SIGNED_LINK_LIFETIME, without a network request."""
-
-
-def format_content_disposition(file_name: str) -> str:
-    return f"attachment; filename*=UTF-8''{quote(file_name, safe='')}"

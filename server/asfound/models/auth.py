@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from asfound.models.base import Base, CreatedAtColumn, EmailColumn, UuidPrimaryKey
+from asfound.models.base import Base, CreatedAtColumn, EmailColumn
 from asfound.models.user import User
 from asfound.schemas import Language
 
@@ -25,8 +25,8 @@ class SignInCode(Base):
 
     __tablename__ = "sign_in_codes"
 
-    id: Mapped[UuidPrimaryKey]
-    email: Mapped[EmailColumn] = mapped_column(unique=True)
+    email: Mapped[EmailColumn] = mapped_column(primary_key=True)
+    request_id: Mapped[UUID] = mapped_column(index=True)
     language: Mapped[Language]
     # NULL until the worker generates the code, which therefore never passes through the broker.
     code_hash: Mapped[str | None] = mapped_column(String(255))

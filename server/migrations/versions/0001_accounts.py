@@ -29,8 +29,8 @@ def upgrade() -> None:
     )
     create_table(
         "sign_in_codes",
-        sa.Column("id", UUID, primary_key=True),
-        sa.Column("email", EMAIL, nullable=False, unique=True),
+        sa.Column("email", EMAIL, primary_key=True),
+        sa.Column("request_id", UUID, nullable=False, index=True),
         sa.Column("language", ENUM, nullable=False),
         sa.Column("code_hash", sa.String(255)),
         sa.Column("guess_count", sa.Integer, nullable=False),
