@@ -1,0 +1,34 @@
+import type { components } from './api.generated';
+
+type Schemas = components['schemas'];
+
+export type AccountResponse = Schemas['AccountResponse'];
+export type CaptureSource = Schemas['CaptureSource'];
+export type ClientResponse = Schemas['ClientResponse'];
+export type Condition = Schemas['Condition'];
+export type DamageMarker = Schemas['DamageMarker'];
+export type DeliveryResponse = Schemas['DeliveryResponse'];
+export type Direction = Schemas['Direction'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type FailureReason = Schemas['FailureReason'];
+export type Language = Schemas['Language'];
+export type MediaLink = Schemas['MediaLink'];
+export type PhotoDetail = Schemas['PhotoDetail'];
+export type Plan = Schemas['Plan'];
+export type PlanStatus = Schemas['PlanStatus'];
+export type ReceivedInvitation = Schemas['ReceivedInvitation'];
+export type ReportAuthor = Schemas['ReportAuthor'];
+export type ReportDetail = Schemas['ReportDetail'];
+export type ReportField = Schemas['ReportField'];
+export type ReportLink = Schemas['ReportLink'];
+export type ReportPage = Schemas['ReportPage'];
+export type ReportStatus = Schemas['ReportStatus'];
+export type ReportSubmission = Schemas['ReportSubmission'];
+export type ReportSummary = Schemas['ReportSummary'];
+export type ReportType = Schemas['ReportType'];
+export type Role = Schemas['Role'];
+export type Signature = Schemas['Signature'];
+export type WorkspaceResponse = Schemas['WorkspaceResponse'];
+export type WorkspaceSummary = Schemas['WorkspaceSummary'];
+export type ZoneDetail = Schemas['ZoneDetail'];

@@ -1,0 +1,45 @@
+// Control characters other than tab and line feed, and lone surrogates, which are invalid in UTF-8.
+const INVALID_CHARACTERS = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF]/gu;
+const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
+
+// NFD does not decompose these letters, but the server's collation equates them.
+const LETTER_EQUIVALENTS: Record<string, string> = {
+  æ: 'ae',
+  œ: 'oe',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ς: 'σ',
+};
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function removeInvalidCharacters(text: string): string {
+  return text.replace(INVALID_CHARACTERS, '');
+}
+
+/** Returns text that the server accepts: valid characters only, at most `maxLength` code points. */
+export function limitText(text: string, maxLength: number): string {
+  return Array.from(removeInvalidCharacters(text)).slice(0, maxLength).join('');
+}
+
+export function isBlank(text: string): boolean {
+  return text.trim() === '';
+}
+
+function normalizeSearchText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(COMBINING_ACCENTS, '')
+    .replace(/[^ -~]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter);
+}
+
+/** Whether one of `values` contains `searchText`, ignoring case, accents and surrounding spaces. */
+export function matchesSearch(searchText: string, values: (string | null)[]): boolean {
+  const query = normalizeSearchText(searchText.trim());
+  return values.some((value) => normalizeSearchText(value ?? '').includes(query));
+}
