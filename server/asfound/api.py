@@ -1,17 +1,33 @@
 from fastapi import FastAPI
 
+from asfound.accounts.router import router as accounts_router
 from asfound.accounts.session_router import router as session_router
 from asfound.auth.router import router as auth_router
+from asfound.billing.router import router as billing_router
 from asfound.body_limit import BodyLimitMiddleware
+from asfound.clients.router import router as clients_router
+from asfound.deliveries.router import router as deliveries_router
 from asfound.error_handlers import add_error_handlers
+from asfound.events.router import router as events_router
+from asfound.media.router import router as media_router
+from asfound.reports.router import router as reports_router
 from asfound.schemas import ErrorResponse
 from asfound.services import ServerServices
+from asfound.teams.router import router as teams_router
 from asfound.workspaces.router import router as workspaces_router
 
 ROUTERS = [
     auth_router,
     session_router,
+    accounts_router,
     workspaces_router,
+    media_router,
+    clients_router,
+    reports_router,
+    deliveries_router,
+    events_router,
+    billing_router,
+    teams_router,
 ]
 
 

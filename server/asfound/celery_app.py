@@ -4,14 +4,32 @@ from uuid import UUID
 from celery import Celery
 from celery.schedules import crontab
 
+from asfound.accounts.tasks import purge_deleted_accounts
 from asfound.auth.tasks import purge_expired_auth_records, send_sign_in_code
+from asfound.billing.tasks import refresh_entitlements
+from asfound.deliveries.tasks import (
+    deliver_report,
+    process_bounces,
+    render_report_previews,
+    requeue_stalled_reports,
+)
 from asfound.integrations.mail import TemporaryMailError
 from asfound.integrations.task_queue import TaskName, create_celery_client
+from asfound.media.tasks import purge_unattached_photos
 from asfound.services import ServerServices
 from asfound.settings import RedisSettings
+from asfound.teams.tasks import send_invitation
 
 TASK_FUNCTIONS: dict[TaskName, Callable[..., None]] = {
     TaskName.SEND_SIGN_IN_CODE: send_sign_in_code,
+    TaskName.SEND_INVITATION: send_invitation,
+    TaskName.DELIVER_REPORT: deliver_report,
+    TaskName.RENDER_REPORT_PREVIEWS: render_report_previews,
+    TaskName.REQUEUE_STALLED_REPORTS: requeue_stalled_reports,
+    TaskName.PROCESS_BOUNCES: process_bounces,
+    TaskName.PURGE_UNATTACHED_PHOTOS: purge_unattached_photos,
+    TaskName.REFRESH_ENTITLEMENTS: refresh_entitlements,
+    TaskName.PURGE_DELETED_ACCOUNTS: purge_deleted_accounts,
     TaskName.PURGE_EXPIRED_AUTH_RECORDS: purge_expired_auth_records,
 }
 

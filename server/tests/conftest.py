@@ -18,6 +18,8 @@ from asfound.settings import RedisSettings
 from dev.database import create_database, drop_database, replace_database_name
 from dev.directory_storage import DirectoryStorage
 from dev.redis_keys import delete_redis_keys
+from dev.empty_bounce_mailbox import EmptyBounceMailbox
+from dev.fake_verifier import FakeTransactionVerifier
 from dev.settings import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL
 from tests.support.accounts import create_signed_in_account, create_signed_in_member
 from tests.support.auth import extract_code
@@ -108,11 +110,20 @@ def task_queue():
 
 
 @pytest.fixture
-def services(session_factory, storage, smtp_server, task_queue, redis_settings):
+def transaction_verifier():
+    return FakeTransactionVerifier()
+
+
+@pytest.fixture
+def services(
+    session_factory, storage, smtp_server, transaction_verifier, task_queue, redis_settings
+):
     return ServerServices(
         session_factory=session_factory,
         storage=storage,
         mailer=SmtpMailer(smtp_server.settings),
+        bounce_mailbox=EmptyBounceMailbox(),
+        transaction_verifier=transaction_verifier,
         task_queue=task_queue,
         event_publisher=RedisEventPublisher(redis_settings),
     )

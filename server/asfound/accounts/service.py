@@ -4,6 +4,7 @@ from asfound.auth.codes import consume_code
 from asfound.auth.passwords import authenticate_password
 from asfound.auth.schemas import CodeCredentials, PasswordCredentials
 from asfound.auth.service import find_user_by_email
+from asfound.billing.credits import grant_discovery_credit
 from asfound.integrations.events import EventPublisher
 from asfound.models.membership import Membership
 from asfound.models.user import User
@@ -29,7 +30,8 @@ def get_or_create_user(db_session: Session, email: str) -> User:
         user = User(email=email)
         db_session.add(user)
         db_session.flush()
-        create_workspace(db_session, owner=user)
+        workspace = create_workspace(db_session, owner=user)
+        grant_discovery_credit(db_session, workspace.id)
     return user
 
 
