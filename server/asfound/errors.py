@@ -25,6 +25,7 @@ class ErrorCode(StrEnum):
     PHOTOS_MISSING = auto()
     SIGNING_REQUIREMENTS_UNMET = auto()
     INSUFFICIENT_CREDITS = auto()
+    CORRECTION_LIMIT_REACHED = auto()
     INVALID_TRANSACTION = auto()
     TRANSACTION_CONFLICT = auto()
     STORE_UNAVAILABLE = auto()

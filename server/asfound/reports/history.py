@@ -1,0 +1,101 @@
+"""History pages. Each is one query that reads an index in page order from the cursor on."""
+
+from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy.orm import Session
+
+from asfound.integrations.storage import Storage
+from asfound.media.links import create_media_link
+from asfound.models.delivery import Delivery, DeliveryState
+from asfound.models.membership import Membership
+from asfound.models.report import Report
+from asfound.models.report_enums import ReportStatus
+from asfound.models.user import User
+from asfound.reports.history_schemas import (
+    PageCursor,
+    ReportPageQuery,
+    decode_cursor,
+    encode_cursor,
+)
+from asfound.reports.schemas import ReportAuthor, ReportPage, ReportSummary
+from asfound.reports.search import split_search_terms
+
+HAS_BOUNCED_DELIVERY = exists().where(
+    Delivery.report_id == Report.id, Delivery.state == DeliveryState.BOUNCED
+)
+
+
+def get_report_page(
+    db_session: Session, storage: Storage, membership: Membership, query: ReportPageQuery
+) -> ReportPage:
+    rows = db_session.execute(
+        select(Report, HAS_BOUNCED_DELIVERY)
+        .where(Report.is_visible_to(membership), *_build_conditions(query))
+        .order_by(Report.signed_at.desc(), Report.id.desc())
+        .limit(query.limit + 1)
+    ).all()
+    items = [
+        _build_summary(storage, report, has_bounced_delivery=has_bounced_delivery)
+        for report, has_bounced_delivery in rows[: query.limit]
+    ]
+    has_next_page = len(rows) > query.limit
+    next_cursor = encode_cursor(PageCursor.model_validate(items[-1])) if has_next_page else None
+    return ReportPage(items=items, next_cursor=next_cursor)
+
+
+def list_report_authors(db_session: Session, membership: Membership) -> list[ReportAuthor]:
+    # Two queries: as a subquery, DISTINCT would read every report instead of one per author.
+    author_ids = db_session.scalars(
+        select(Report.author_id).distinct().where(Report.is_visible_to(membership))
+    ).all()
+    users = db_session.scalars(
+        select(User)
+        .where(User.id.in_(author_ids), User.deleted_at.is_(None))
+        .order_by(User.display_name, User.email)
+    )
+    return [ReportAuthor(id=user.id, name=user.display_name or user.email) for user in users]
+
+
+def _build_conditions(query: ReportPageQuery) -> list[ColumnElement[bool]]:
+    conditions = [
+        Report.search_text.contains(term, autoescape=True)
+        for term in split_search_terms(query.search)
+    ]
+    if query.type:
+        conditions.append(Report.type == query.type)
+    if query.status == ReportStatus.SIGNED:
+        conditions += [Report.history_status == ReportStatus.SENDING, Report.status == query.status]
+    elif query.status:
+        conditions.append(Report.history_status == query.status)
+    if query.author_id:
+        conditions.append(Report.author_id == query.author_id)
+    if query.client_id:
+        conditions.append(Report.client_id == query.client_id)
+    if query.cursor:
+        cursor = decode_cursor(query.cursor)
+        # MySQL does not turn the row comparison (signed_at, id) < (a, b) into an index range.
+        conditions.append(
+            (Report.signed_at < cursor.signed_at)
+            | ((Report.signed_at == cursor.signed_at) & (Report.id < cursor.id))
+        )
+    return conditions
+
+
+def _build_summary(
+    storage: Storage, report: Report, *, has_bounced_delivery: bool
+) -> ReportSummary:
+    thumbnail_key = report.thumbnail_key
+    return ReportSummary(
+        id=report.id,
+        type=report.type,
+        direction=report.direction,
+        subject=report.subject,
+        signed_at=report.signed_at,
+        status=report.status,
+        failure_reason=report.failure_reason,
+        client_id=report.client_id,
+        client_name=report.client_name,
+        author_id=report.author_id,
+        author_name=report.author_name,
+        has_bounced_delivery=has_bounced_delivery,
+        thumbnail=create_media_link(storage, thumbnail_key) if thumbnail_key else None,
+    )

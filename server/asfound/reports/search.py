@@ -1,0 +1,19 @@
+import unicodedata
+
+from asfound.models.report import SEARCH_TEXT_LENGTH
+
+# Characters that Unicode does not decompose, and the apostrophe that phone keyboards insert.
+FOLDED_CHARACTERS = str.maketrans(
+    {"œ": "oe", "æ": "ae", "ø": "o", "ł": "l", "đ": "d", "ı": "i", "’": "'"}
+)
+
+
+def split_search_terms(text: str) -> list[str]:
+    """Return the words of `text` without case or accents."""
+    decomposed_text = unicodedata.normalize("NFKD", text).casefold()
+    base_text = "".join(char for char in decomposed_text if not unicodedata.combining(char))
+    return base_text.translate(FOLDED_CHARACTERS).split()
+
+
+def build_search_text(*, client_name: str, subject: str) -> str:
+    return " ".join(split_search_terms(f"{client_name} {subject}"))[:SEARCH_TEXT_LENGTH]
