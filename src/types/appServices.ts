@@ -27,6 +27,7 @@ export interface StoredPhoto {
 export interface PhotoFileStore {
   /**
    * Stores an upright JPEG with a long edge of at most 2048 px, and its thumbnail.
+   * Deletes the source; a repeated call for `photoId` returns the stored photo.
    * Concurrent calls run one at a time and settle in call order.
    */
   savePhoto(sourceUri: string, photoId: string): Promise<StoredPhoto>;

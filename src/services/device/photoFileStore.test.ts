@@ -66,6 +66,13 @@ describe('savePhoto', () => {
     expect(sourceFile.exists).toBe(false);
   });
 
+  it('returns the stored photo when an import is repeated after a restart', async () => {
+    const sourceUri = writeImageFile(CAMERA_SIZE).uri;
+    const storedPhoto = await store.savePhoto(sourceUri, 'id');
+
+    expect(await createPhotoFileStore().savePhoto(sourceUri, 'id')).toEqual(storedPhoto);
+  });
+
   it('releases every native object', async () => {
     await store.savePhoto(writeImageFile(CAMERA_SIZE).uri, 'id');
 

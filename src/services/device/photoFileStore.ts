@@ -34,9 +34,19 @@ export function createPhotoFileStore(): PhotoFileStore {
 
   async function savePhoto(sourceUri: string, photoId: string): Promise<StoredPhoto> {
     const fileNames = getPhotoFileNames(photoId);
+    const photoFile = getFile(fileNames.fileName);
+    // photoFile is written last, so its presence means that an earlier call completed.
+    if (photoFile.exists) {
+      return withDecodedImage(photoFile.uri, async ({ width, height }) => ({
+        ...fileNames,
+        width,
+        height,
+      }));
+    }
+
     const size = await withDecodedImage(sourceUri, async (image) => {
       await writeJpeg(image, THUMBNAIL_EDGE_PX, getFile(fileNames.thumbnailFileName));
-      return writeJpeg(image, MAX_PHOTO_EDGE_PX, getFile(fileNames.fileName));
+      return writeJpeg(image, MAX_PHOTO_EDGE_PX, photoFile);
     });
     deleteIfExists(new File(sourceUri));
     return { ...fileNames, ...size };
