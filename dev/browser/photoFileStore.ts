@@ -1,6 +1,7 @@
 import { createStore, del, entries, set } from 'idb-keyval';
 
 import { encodeImage, fetchBlob } from './imageEncoding';
+import { PHOTO_DATABASE } from './storageKeys';
 import { THUMBNAIL_EDGE_PX } from '../../src/constants/images';
 import { MAX_PHOTO_EDGE_PX } from '../../src/constants/limits';
 import type { PhotoFileStore, StoredPhoto } from '../../src/types/appServices';
@@ -13,7 +14,7 @@ function openFile(blob: Blob) {
 
 /** Keeps files in IndexedDB, and a handle to each in memory for the synchronous methods. */
 export async function loadPhotoFileStore(): Promise<PhotoFileStore> {
-  const objectStore = createStore('asfound-photos', 'files');
+  const objectStore = createStore(PHOTO_DATABASE.name, PHOTO_DATABASE.storeName);
   const storedEntries = await entries<string, Blob>(objectStore);
   const files = new Map(storedEntries.map(([fileName, blob]) => [fileName, openFile(blob)]));
   const enqueueTask = createSerialQueue();

@@ -5,3 +5,6 @@ export const STORAGE_KEYS = {
   cameraPermission: 'dev.cameraPermission',
   token: 'dev.token',
 };
+
+/** The IndexedDB database that holds photo files as blobs, by file name. */
+export const PHOTO_DATABASE = { name: 'asfound-photos', storeName: 'files' };
