@@ -1,0 +1,18 @@
+import { useTranslation } from '../../contexts/LanguageContext';
+import { useIsOnline } from '../../contexts/useIsOnline';
+import { Banner } from '../common/Banner';
+
+export function OfflineNotice() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (isOnline) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-offline-outline"
+      title={t('settings.offline.title')}
+      message={t('settings.offline.message')}
+    />
+  );
+}
