@@ -9,6 +9,7 @@ from starlette.middleware.base import RequestResponseEndpoint
 
 from asfound.api import create_app
 from asfound.logs import configure_logging
+from dev.billing_router import router as billing_router
 from dev.directory_storage import request_base_url
 from dev.inbox_router import create_inbox_router
 from dev.services import DevServices, create_dev_services
@@ -33,6 +34,7 @@ def create_dev_app(services: DevServices) -> FastAPI:
     app.include_router(services.storage.create_router())
     app.include_router(create_inbox_router(services.mailer))
     app.include_router(session_router)
+    app.include_router(billing_router)
     app.middleware("http")(record_base_url)
     app.add_middleware(
         CORSMiddleware,

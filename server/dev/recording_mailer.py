@@ -8,7 +8,11 @@ from uuid import uuid4
 
 from asfound.clock import get_current_time
 from asfound.errors import NotFoundError
-from asfound.integrations.mail import PermanentMailError, add_transport_headers
+from asfound.integrations.mail import (
+    PermanentMailError,
+    add_transport_headers,
+    create_sender_message_id,
+)
 from asfound.schemas import ApiModel
 
 SENDER = "Asfound <reports@example.com>"
@@ -28,6 +32,9 @@ class RecordingMailer:
     def __init__(self, directory: Path) -> None:
         self._directory = directory
         directory.mkdir(parents=True, exist_ok=True)
+
+    def create_message_id(self) -> str:
+        return create_sender_message_id(SENDER)
 
     def send_message(self, message: EmailMessage, recipient: str) -> None:
         if recipient.startswith(BOUNCING_ADDRESS_PREFIX):

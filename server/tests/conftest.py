@@ -17,9 +17,9 @@ from asfound.services import ServerServices
 from asfound.settings import RedisSettings
 from dev.database import create_database, drop_database, replace_database_name
 from dev.directory_storage import DirectoryStorage
-from dev.redis_keys import delete_redis_keys
 from dev.empty_bounce_mailbox import EmptyBounceMailbox
 from dev.fake_verifier import FakeTransactionVerifier
+from dev.redis_keys import delete_redis_keys
 from dev.settings import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL
 from tests.support.accounts import create_signed_in_account, create_signed_in_member
 from tests.support.auth import extract_code

@@ -1,8 +1,9 @@
 import asyncio
 from copy import copy
 from email.message import EmailMessage
-from email.utils import format_datetime, make_msgid, parseaddr
+from email.utils import format_datetime, parseaddr
 from typing import Protocol
+from uuid import uuid4
 
 import aiosmtplib
 from email_validator import EmailNotValidError, validate_email
@@ -25,6 +26,9 @@ class TemporaryMailError(Exception):
 
 
 class Mailer(Protocol):
+    def create_message_id(self) -> str:
+        """Return a new Message-ID, for a caller that must store it before sending."""
+
     def send_message(self, message: EmailMessage, recipient: str) -> None:
         """Send `message` to one address, or raise PermanentMailError or TemporaryMailError.
 
@@ -32,14 +36,18 @@ class Mailer(Protocol):
         """
 
 
+def create_sender_message_id(sender: str) -> str:
+    _, sender_address = parseaddr(sender)
+    return f"<{uuid4().hex}@{sender_address.split('@')[-1]}>"
+
+
 def add_transport_headers(message: EmailMessage, *, sender: str, recipient: str) -> EmailMessage:
     """Return a copy of `message` with From, To, Date and, unless it has one, a Message-ID."""
-    _, sender_address = parseaddr(sender)
     headers = {
         "From": sender,
         "To": recipient,
         "Date": format_datetime(get_current_time()),
-        "Message-ID": message["Message-ID"] or make_msgid(domain=sender_address.split("@")[-1]),
+        "Message-ID": message["Message-ID"] or create_sender_message_id(sender),
     }
     complete_message = copy(message)
     for name, value in headers.items():
@@ -52,6 +60,9 @@ def add_transport_headers(message: EmailMessage, *, sender: str, recipient: str)
 class SmtpMailer:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
+
+    def create_message_id(self) -> str:
+        return create_sender_message_id(self._settings.mail_from)
 
     def send_message(self, message: EmailMessage, recipient: str) -> None:
         try:

@@ -5,9 +5,10 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from asfound.models.base import Base, CreatedAtColumn, EmailColumn, UuidPrimaryKey
+from asfound.models.base import Base, CreatedAtColumn, EmailColumn, NameColumn, UuidPrimaryKey
 from asfound.models.user import User
 from asfound.models.workspace import Workspace
+from asfound.schemas import Language
 
 
 class Role(StrEnum):
@@ -36,7 +37,9 @@ class Membership(Base):
     role: Mapped[Role]
     status: Mapped[MembershipStatus]
     invited_email: Mapped[EmailColumn | None] = mapped_column(index=True)
-    invited_at: Mapped[datetime | None]
+    inviter_name: Mapped[NameColumn | None]
+    invitation_language: Mapped[Language | None]
+    invitation_expires_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAtColumn]
     joined_at: Mapped[datetime | None]
 
