@@ -38,7 +38,7 @@ REPORT_TEXTS = {
         footnote="A question about this report? Reply to this e-mail to reach {author_name}.",
     ),
     Language.FR: ReportText(
-        subject="État des lieux\u00a0: {subject}, {date} ({issuer_name})",
+        subject="État des lieux : {subject}, {date} ({issuer_name})",
         introduction=(
             "Voici l’état des lieux établi par {issuer_name} et signé par {signer_name} le {date}. "
             "Le PDF joint est l’exemplaire signé\u00a0: pensez à le conserver."

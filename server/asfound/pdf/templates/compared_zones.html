@@ -23,6 +23,7 @@
 <h2 id="zone-{{ loop.index }}" data-bookmark="{{ macros.render_zone_title(pair) }}">
   {{- macros.render_zone_title(pair) }}{{ macros.render_change_badge(pair) -}}
 </h2>
+<div class="compared">
 <div class="stages">{{ render_stage(earlier_stage, document.linked_report.signed_at, pair.earlier) }}{{ render_stage(current_stage, document.signed_at, pair.current) }}</div>
 {% if earlier_note or current_note %}
 {# A table, because its cells can continue on the next page and inline blocks cannot. #}
@@ -33,9 +34,10 @@
 {% set current_row = current_photos[offset:offset + photos_per_column] %}
 {% set frame_height = drawing.get_frame_height(earlier_row + current_row, frame_width) %}
 <div class="photos">
-  {%- for photo in earlier_row %}{{ macros.render_photo(photo, pair.earlier.number, offset + loop.index, frame_width, frame_height) }}{% endfor -%}
+  {%- for photo in earlier_row %}{{ macros.render_photo(photo, pair.earlier.number, offset + loop.index, frame_width, frame_height, earlier_stage) }}{% endfor -%}
   {%- for _ in range(photos_per_column - earlier_row | length) %}<figure style="width:{{ frame_width }}mm"></figure>{% endfor -%}
-  {%- for photo in current_row %}{{ macros.render_photo(photo, pair.current.number, offset + loop.index, frame_width, frame_height) }}{% endfor -%}
+  {%- for photo in current_row %}{{ macros.render_photo(photo, pair.current.number, offset + loop.index, frame_width, frame_height, current_stage) }}{% endfor -%}
 </div>
 {% endfor %}
+</div>
 {% endfor %}

@@ -21,7 +21,7 @@
 {%- endmacro %}
 
 {# Lengths are in millimeters. The overlay's viewBox scales as the photo's object-fit does. #}
-{% macro render_photo(photo, zone_number, photo_number, width, height) -%}
+{% macro render_photo(photo, zone_number, photo_number, width, height, stage="") -%}
 {% set size = "width:%smm;height:%smm" | format(width, height) %}
 {% set caption = labels.library_caption if photo.capture_source == "library" else labels.camera_caption %}
 <figure style="width:{{ width }}mm"><img src="{{ photo.renditions[rendition_size].key | build_image_url }}" style="{{ size }}" alt="">
@@ -33,6 +33,7 @@
     <path d="{{ path }}" stroke="#E01E1E" stroke-width="{{ long_edge * 0.007 }}"/>
   </svg>
   {% endif -%}
-  {{ caption.format(number="%d.%d" | format(zone_number, photo_number), time=dates.format_short_datetime(photo.taken_at)) -}}
+  {% if stage %}{{ stage }} · {% endif %}
+  {{- caption.format(number="%d.%d" | format(zone_number, photo_number), time=dates.format_short_datetime(photo.taken_at)) -}}
 </figure>
 {%- endmacro %}

@@ -103,6 +103,9 @@ h1 {
   line-height: 1.2;
   bookmark-level: none;
 }
+h1.long {
+  font-size: 19pt;
+}
 h2 {
   margin: 4mm 0 1.5mm;
   font-size: 12.5pt;
@@ -233,7 +236,7 @@ header {
   font-weight: 700;
 }
 .summary .condition {
-  width: 27mm;
+  width: 28mm;
 }
 .summary .count {
   width: 15mm;
@@ -299,6 +302,9 @@ h2 .badge {
 }
 
 /* Zones. Photos are inline blocks: flex layout is up to 2.5 times slower, and floats overlap. */
+.compared {
+  background: linear-gradient(#c9d4e1, #c9d4e1) no-repeat 50% 0 / 0.6pt 100%;
+}
 .note td {
   padding: 0;
   vertical-align: top;

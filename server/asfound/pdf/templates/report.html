@@ -28,7 +28,7 @@
   </header>
   <div class="rule"></div>
   <div class="overline">{{ title }}</div>
-  <h1>{{ document.subject }}</h1>
+  <h1 class="{{ 'long' if document.subject | length > 36 }}">{{ document.subject }}</h1>
   {% include "details.html" %}
   {% include "summary.html" %}
   {% include "compared_zones.html" if document.linked_report else "zones.html" %}
