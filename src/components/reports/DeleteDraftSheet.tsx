@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useDeleteDraft } from '../../hooks/useDraftMutations';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 
 interface DeleteDraftSheetProps {
@@ -17,7 +17,7 @@ export function DeleteDraftSheet({ reportId, isVisible, onClose }: DeleteDraftSh
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const deletion = useDeleteDraft();
 
   // The deletion unmounts this sheet, which would drop the callbacks of `mutate`.
@@ -28,7 +28,7 @@ export function DeleteDraftSheet({ reportId, isVisible, onClose }: DeleteDraftSh
       navigation.dispatch(StackActions.popToTop());
       showToast({ message: t('reports.deleteDraft.done') });
     } catch (error) {
-      showToast({ message: getErrorMessage(error), tone: 'error' });
+      showErrorToast(error);
     }
   }
 

@@ -1,1 +1,50 @@
-export const signing = {};
+export const signing = {
+  review: {
+    title: 'Review',
+    sign: 'Sign',
+    photos: { one: 'Photo', other: 'Photos' },
+    earlierValue: '%{stage}: %{value}',
+    sections: {
+      flagged: 'To point out to your client',
+      other: 'Other zones',
+      all: 'Zones',
+      removed: 'No longer in this report',
+    },
+    uninspectedCount: {
+      one: '%{count} zone not inspected',
+      other: '%{count} zones not inspected',
+    },
+    inspectZone: 'Inspect %{zoneName}',
+    commentLabel: 'General comment',
+    commentPlaceholder: 'Anything else to put on record (optional)',
+    signerName: 'Signer’s name',
+    signerHint: 'The PDF will be sent to %{email}.',
+    authorName: 'Your name',
+    authorNameHint: 'Printed on your reports and saved to your profile.',
+  },
+  authorSignature: {
+    add: 'Add your signature',
+    optional: 'Optional. Printed beside your client’s.',
+    recommended: 'A housing report is signed by both parties.',
+    suggestion: 'Add your own signature first',
+    added: 'Your signature',
+    remove: 'Remove your signature',
+  },
+  missing: {
+    zone: 'Add a zone to sign',
+    content: 'Add a photo or a note to sign',
+    subject: 'Name what you are inspecting to sign',
+    clientName: 'Add the client’s name to sign',
+    clientEmail: 'Correct the client’s e-mail to sign',
+    authorName: 'Enter your name to sign',
+    signerName: 'Enter the signer’s name to sign',
+  },
+  pad: {
+    titles: { client: 'Signature', author: 'Your signature' },
+    agreement: 'I have checked this report on %{subject} and agree with what it records.',
+    label: 'Signature pad',
+    hint: 'Sign with your finger',
+    clear: 'Clear',
+    confirm: 'Confirm',
+  },
+};

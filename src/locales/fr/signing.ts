@@ -1,3 +1,52 @@
 import type { Translations } from '../en';
 
-export const signing: Translations['signing'] = {};
+export const signing: Translations['signing'] = {
+  review: {
+    title: 'Récapitulatif',
+    sign: 'Signer',
+    photos: { one: 'Photo', other: 'Photos' },
+    earlierValue: '%{stage} : %{value}',
+    sections: {
+      flagged: 'À signaler à votre client',
+      other: 'Autres zones',
+      all: 'Zones',
+      removed: 'Absentes de cet état des lieux',
+    },
+    uninspectedCount: {
+      one: '%{count} zone non contrôlée',
+      other: '%{count} zones non contrôlées',
+    },
+    inspectZone: 'Contrôler la zone %{zoneName}',
+    commentLabel: 'Observations générales',
+    commentPlaceholder: 'Autre chose à consigner (facultatif)',
+    signerName: 'Nom du signataire',
+    signerHint: 'Le PDF sera envoyé à %{email}.',
+    authorName: 'Votre nom',
+    authorNameHint: 'Imprimé sur vos états des lieux et enregistré dans votre profil.',
+  },
+  authorSignature: {
+    add: 'Ajouter votre signature',
+    optional: 'Facultative, à côté de celle du client.',
+    recommended: 'Pour un logement, les deux parties signent.',
+    suggestion: 'Ajoutez d’abord votre signature',
+    added: 'Votre signature',
+    remove: 'Retirer votre signature',
+  },
+  missing: {
+    zone: 'Ajoutez une zone pour signer',
+    content: 'Ajoutez une photo ou une note pour signer',
+    subject: 'Indiquez le bien contrôlé pour signer',
+    clientName: 'Indiquez le nom du client pour signer',
+    clientEmail: 'Corrigez l’e-mail du client pour signer',
+    authorName: 'Indiquez votre nom pour signer',
+    signerName: 'Indiquez le nom du signataire',
+  },
+  pad: {
+    titles: { client: 'Signature', author: 'Votre signature' },
+    agreement: 'J’ai vérifié cet état des lieux de %{subject} et j’en approuve le contenu.',
+    label: 'Zone de signature',
+    hint: 'Signez avec le doigt',
+    clear: 'Effacer',
+    confirm: 'Valider',
+  },
+};
