@@ -53,7 +53,7 @@ def refresh_entitlement(verifier: TransactionVerifier, entitlement: Entitlement)
 
 
 def acknowledge_entitlement(verifier: TransactionVerifier, entitlement: Entitlement) -> None:
-    """Call only after `entitlement` is committed. The periodic refresh retries a failure."""
+    """Call only after `entitlement` is committed. The next refresh confirms it or retries."""
     if not needs_acknowledgement(entitlement):
         return
     try:

@@ -64,12 +64,11 @@ def transfer_management(db_session: Session, *, manager: Membership, membership_
         create_workspace(db_session, owner=user)
 
 
-def leave_all_teams(db_session: Session, user: User) -> list[UUID]:
+def leave_all_teams(db_session: Session, user: User) -> None:
     """End the invitations and team memberships of a user who is being deleted.
 
-    Return the ids of the teams left. Raise TeamHasMembersError for an owner who has members.
+    Raise TeamHasMembersError for an owner who has members.
     """
-    left_workspace_ids = []
     memberships = list_user_memberships(db_session, user.id)
     # A fixed lock order keeps two concurrent deletions from deadlocking.
     for membership in sorted(memberships, key=lambda membership: membership.workspace_id):
@@ -78,13 +77,11 @@ def leave_all_teams(db_session: Session, user: User) -> list[UUID]:
         db_session.refresh(membership)
         if membership.role is not Role.OWNER:
             membership.status = MembershipStatus.REMOVED
-            left_workspace_ids.append(workspace_id)
         elif len(list_members_by_seniority(db_session, workspace_id)) > 1:
             raise TeamHasMembersError(f"workspace_id={workspace_id} has other active members")
         else:
             db_session.execute(DELETE_INVITATIONS.where(Membership.workspace_id == workspace_id))
     db_session.execute(DELETE_INVITATIONS.where(Membership.invited_email == user.email))
-    return left_workspace_ids
 
 
 def _lock_other_member(db_session: Session, manager: Membership, membership_id: UUID) -> Membership:

@@ -165,9 +165,5 @@ class AppStoreVerifier:
             "aud": "appstoreconnect-v1",
             "bid": self._settings.app_store_bundle_id,
         }
-        return jwt.encode(
-            claims,
-            self._settings.app_store_private_key.get_secret_value(),
-            algorithm="ES256",
-            headers={"kid": self._settings.app_store_key_id},
-        )
+        signing_key = jwt.Key.load(self._settings.app_store_private_key.get_secret_value(), "ES256")
+        return jwt.encode(claims, signing_key, headers={"kid": self._settings.app_store_key_id})

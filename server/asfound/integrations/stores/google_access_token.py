@@ -44,10 +44,12 @@ class GoogleAccessTokenProvider:
             "iat": issued_at,
             "exp": issued_at + ASSERTION_LIFETIME,
         }
-        private_key = self._settings.play_store_private_key.get_secret_value()
+        signing_key = jwt.Key.load(
+            self._settings.play_store_private_key.get_secret_value(), "RS256"
+        )
         form_fields = {
             "grant_type": JWT_BEARER_GRANT_TYPE,
-            "assertion": jwt.encode(claims, private_key, algorithm="RS256"),
+            "assertion": jwt.encode(claims, signing_key),
         }
         request = self._http_client.build_request("POST", token_url, data=form_fields)
         return parse_response(send_store_request(self._http_client, request), TokenResponse)
