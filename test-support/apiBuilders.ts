@@ -62,6 +62,9 @@ export function buildPlanStatus(overrides: Partial<PlanStatus> = {}): PlanStatus
   return {
     plan: 'discovery',
     productId: null,
+    store: null,
+    expiredPlan: null,
+    hasSeat: true,
     isUnlimited: false,
     remainingCreditCount: 1,
     discoveryCreditCount: 1,

@@ -28,3 +28,8 @@ export const MAX_QUERY_CACHE_BYTES = 1_000_000;
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const UPLOAD_TIMEOUT_MS = 120_000;
 export const HEALTH_CHECK_INTERVAL_MS = 10_000;
+// Signed media links expire after 10 minutes.
+export const MEDIA_LINK_REFRESH_INTERVAL_MS = 8 * 60_000;
+
+export const MIN_TEAM_SEAT_COUNT = 5;
+export const MAX_TEAM_SEAT_COUNT = 25;

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useLocalReportsSelector } from './useLocalReports';
+import { MEDIA_LINK_REFRESH_INTERVAL_MS } from '../constants/limits';
 import { useAccount } from '../contexts/AccountContext';
 import { useApiClient } from '../contexts/SessionContext';
 import { queryKeys } from '../services/queryKeys';
@@ -19,6 +20,7 @@ export function useReportDetail(reportId: string) {
   return useQuery({
     queryKey: queryKeys.report(workspaceId, reportId),
     queryFn: () => fetchReportDetail(apiClient, { id: reportId, workspaceId }),
+    refetchInterval: MEDIA_LINK_REFRESH_INTERVAL_MS,
     enabled: !isLocalReport,
   });
 }

@@ -16,10 +16,13 @@ export async function deleteOrphanedFiles(
   const storedValues = await Promise.all(reportKeys.map((key) => storage.getItem(key)));
   // Splitting on quotes, unlike parsing, also finds the file names of a corrupt or newer report.
   const referencedStrings = new Set(storedValues.flatMap((value) => value?.split('"') ?? []));
+  // A pending photo is stored with its id only, which is the stem of its file names.
+  const isReferenced = (fileName: string) =>
+    referencedStrings.has(fileName) || referencedStrings.has(fileName.split('.')[0]);
   await Promise.all(
     photoFileStore
       .listFileNames()
-      .filter((fileName) => !referencedStrings.has(fileName))
+      .filter((fileName) => !isReferenced(fileName))
       .map((fileName) => photoFileStore.deleteFile(fileName))
   );
 }

@@ -1,5 +1,5 @@
 import type { LocalReportStore } from './localReportStore';
-import type { CapturedPhoto, PhotoFileStore, StoredPhoto } from '../types/appServices';
+import type { CapturedPhoto, PhotoFileStore } from '../types/appServices';
 import type { PendingPhoto } from '../types/localReport';
 import { LocalError } from '../utils/localError';
 import { addPendingPhoto, removePhoto, resolvePendingPhoto } from '../utils/photoEdits';
@@ -24,8 +24,6 @@ interface PhotoImporterOptions {
  */
 export class PhotoImporter {
   private readonly enqueueImport = createSerialQueue();
-  // `savePhoto` consumes its source, so Undo of a zone removed during the import reuses the result.
-  private readonly storedPhotosById = new Map<string, StoredPhoto>();
 
   constructor(private readonly options: PhotoImporterOptions) {}
 
@@ -63,9 +61,7 @@ export class PhotoImporter {
   ): Promise<void> {
     const { localReportStore, photoFileStore, onImportError } = this.options;
     try {
-      const storedPhoto =
-        this.storedPhotosById.get(photo.id) ?? (await photoFileStore.savePhoto(uri, photo.id));
-      this.storedPhotosById.set(photo.id, storedPhoto);
+      const storedPhoto = await photoFileStore.savePhoto(uri, photo.id);
       localReportStore.updateDraft(reportId, (draft) =>
         resolvePendingPhoto(draft, zoneId, { ...photo, ...storedPhoto, damageMarkers: [] })
       );

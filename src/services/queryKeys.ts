@@ -3,6 +3,10 @@ import type { ReportFilters } from '../utils/reportFilters';
 /** Queries under `account` and `workspaces` are stored on the phone until sign-out. */
 export const queryKeys = {
   health: ['health'] as const,
+  cameraPermission: ['cameraPermission'] as const,
+  lastReportType: ['lastReportType'] as const,
+  products: ['products'] as const,
+  pendingPurchases: ['pendingPurchases'] as const,
   account: ['account'] as const,
   workspaces: ['workspaces'] as const,
   workspace: (workspaceId: string) => [...queryKeys.workspaces, workspaceId] as const,

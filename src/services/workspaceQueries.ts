@@ -4,6 +4,7 @@ import type { ApiClient } from './apiClient';
 import { queryKeys } from './queryKeys';
 import { fetchReportPage } from './reportService';
 import { fetchClients, fetchPlanStatus } from './workspaceService';
+import { MEDIA_LINK_REFRESH_INTERVAL_MS } from '../constants/limits';
 import { sortByLastUse } from '../utils/clientBook';
 import type { ReportFilters } from '../utils/reportFilters';
 
@@ -37,22 +38,23 @@ export function getReportPagesQueryOptions(
     queryFn: ({ pageParam }) => fetchReportPage(apiClient, workspaceId, filters, pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    refetchInterval: MEDIA_LINK_REFRESH_INTERVAL_MS,
     meta: REQUIRED_OFFLINE_META,
   });
 }
 
-/** Refetches what a new or changed report affects: reports, credits and the client book. */
+/** Invalidates what a new or changed report affects: reports, credits and the client book. */
 export async function invalidateReportData(
   queryClient: QueryClient,
   workspaceId: string
 ): Promise<void> {
-  const affectedKeys = [
-    queryKeys.reports(workspaceId),
-    queryKeys.plan(workspaceId),
-    queryKeys.clients(workspaceId),
-  ];
+  // The book can be large, so it is refetched only when a screen next needs it.
+  void queryClient.invalidateQueries({
+    queryKey: queryKeys.clients(workspaceId),
+    refetchType: 'none',
+  });
   await Promise.all(
-    affectedKeys.map(async (queryKey) => {
+    [queryKeys.reports(workspaceId), queryKeys.plan(workspaceId)].map(async (queryKey) => {
       // Invalidation alone lets a query's first fetch finish, although it may predate the change.
       await queryClient.cancelQueries({ queryKey });
       await queryClient.invalidateQueries({ queryKey });

@@ -42,8 +42,6 @@ export interface LocalZone extends LinkedZone {
 /** A field with a blank label or value stays in the draft and is dropped at signing. */
 export interface LocalReportField extends ReportField {
   id: string;
-  /** The suggestion that the field was created from, such as `mileage`. */
-  suggestionKey?: string;
 }
 
 export interface ReportClient {

@@ -41,7 +41,6 @@ const reportFieldSchema = z.object({
   id: z.string(),
   label: z.string(),
   value: z.string(),
-  suggestionKey: z.string().optional(),
 });
 
 const reportHeaderSchema = z.object({

@@ -13,6 +13,7 @@ export type IdGenerator = () => string;
 
 export interface DraftSetup extends Pick<DraftReport, 'type' | 'direction' | 'subject' | 'client'> {
   zoneNames: string[];
+  fieldLabels?: string[];
 }
 
 export interface DraftContext extends Pick<
@@ -38,7 +39,7 @@ export function createDraft(setup: DraftSetup, context: DraftContext): DraftRepo
     authorSignature: null,
     signerName: name,
     generalComment: '',
-    reportFields: [],
+    reportFields: (setup.fieldLabels ?? []).map((label) => ({ id: createId(), label, value: '' })),
     zones: setup.zoneNames.map((zoneName) => createZone(createId(), zoneName)),
     linkedReport: null,
     createdAt,

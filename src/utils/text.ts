@@ -2,8 +2,8 @@
 const INVALID_CHARACTERS = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF]/gu;
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 
-// NFD does not decompose these letters, but the server's collation equates them.
-const LETTER_EQUIVALENTS: Record<string, string> = {
+// NFD does not decompose these characters, but the server's search equates them.
+const CHARACTER_EQUIVALENTS: Record<string, string> = {
   æ: 'ae',
   œ: 'oe',
   ß: 'ss',
@@ -11,6 +11,7 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
   ł: 'l',
   đ: 'd',
   ς: 'σ',
+  '’': "'",
 };
 
 export function countCodePoints(text: string): number {
@@ -35,11 +36,14 @@ function normalizeSearchText(text: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(COMBINING_ACCENTS, '')
-    .replace(/[^ -~]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter);
+    .replace(/[^ -~]/g, (character) => CHARACTER_EQUIVALENTS[character] ?? character);
 }
 
-/** Whether one of `values` contains `searchText`, ignoring case, accents and surrounding spaces. */
+/** Whether each word of `searchText` occurs in one of `values`, ignoring case and accents. */
 export function matchesSearch(searchText: string, values: (string | null)[]): boolean {
-  const query = normalizeSearchText(searchText.trim());
-  return values.some((value) => normalizeSearchText(value ?? '').includes(query));
+  if (isBlank(searchText)) return true;
+  const text = normalizeSearchText(values.join(' '));
+  return normalizeSearchText(searchText)
+    .split(/\s+/)
+    .every((word) => text.includes(word));
 }

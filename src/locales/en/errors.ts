@@ -56,6 +56,8 @@ export const errors = {
     report_locked: 'This report is signed and can no longer be changed.',
     photos_missing: 'Some photos have not been uploaded yet.',
     signing_requirements_unmet: 'This report is missing something it needs to be signed.',
+    correction_limit_reached:
+      'This address has been corrected too many times. Share the PDF instead.',
     insufficient_credits: 'You have no reports left. Choose a plan to send this one.',
     invalid_transaction: 'The store could not confirm this purchase.',
     transaction_conflict: 'This purchase already belongs to another workspace.',

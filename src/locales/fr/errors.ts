@@ -62,6 +62,7 @@ export const errors: Translations['errors'] = {
     report_locked: 'Cet état des lieux est signé et ne peut plus être modifié.',
     photos_missing: 'Certaines photos n’ont pas encore été envoyées.',
     signing_requirements_unmet: 'Il manque à cet état des lieux un élément requis pour le signer.',
+    correction_limit_reached: 'Cette adresse a été corrigée trop de fois. Partagez plutôt le PDF.',
     insufficient_credits: 'Vous n’avez plus de crédit. Choisissez une offre pour l’envoyer.',
     invalid_transaction: 'La boutique n’a pas pu confirmer cet achat.',
     transaction_conflict: 'Cet achat appartient déjà à un autre espace de travail.',

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+
+import { copyToWorkspace } from './reportCreation';
+import { getFileNames, getPhotos } from './reportPhotos';
+import { buildLinkedSnapshot, buildSignedReport } from '../../test-support/localReportBuilders';
+import type { SignedReport } from '../types/localReport';
+
+describe('copyToWorkspace', () => {
+  const report = buildSignedReport({ status: 'failed', linkedReport: buildLinkedSnapshot() });
+  const copy = copyToWorkspace(report, 'workspace-2', randomUUID);
+
+  function getIds(signedReport: SignedReport) {
+    const { client, zones, idempotencyKey } = signedReport;
+    return [
+      idempotencyKey,
+      ...[signedReport, client, ...zones, ...getPhotos(signedReport)].map(({ id }) => id),
+    ];
+  }
+
+  it('shares no id with the original', () => {
+    expect(getIds(copy).filter((id) => getIds(report).includes(id))).toEqual([]);
+  });
+
+  it('keeps the signature, the signing time and the photo files', () => {
+    expect(copy).toMatchObject({ signature: report.signature, signedAt: report.signedAt });
+    expect(getFileNames(copy)).toEqual(getFileNames(report));
+  });
+
+  it('is queued in the new workspace with no linked report', () => {
+    expect(copy).toMatchObject({
+      status: 'sending',
+      workspaceId: 'workspace-2',
+      linkedReport: null,
+    });
+  });
+});
