@@ -3,14 +3,14 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { LetterheadPreview } from './LetterheadPreview';
 import { LogoActions } from './LogoActions';
-import { SettingsFormLayout } from './SettingsFormLayout';
 import { MAX_COMPANY_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '../../constants/limits';
 import { useTranslation } from '../../contexts/LanguageContext';
-import { useSettingsSubmission } from '../../hooks/useSettingsSubmission';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useUpdateWorkspace } from '../../hooks/useWorkspaceSettings';
 import type { WorkspaceResponse } from '../../types/api';
 import { companySchema } from '../../utils/settingsSchemas';
 import { FormField } from '../common/FormField';
+import { FormScreen } from '../common/FormScreen';
 import { Section } from '../common/Section';
 
 interface CompanyFormProps {
@@ -25,11 +25,11 @@ export function CompanyForm({ settings }: CompanyFormProps) {
     values: { name: settings.name, address: settings.address },
     resetOptions: { keepDirtyValues: true },
   });
-  const submission = useSettingsSubmission(form, useUpdateWorkspace(), t('settings.company.saved'));
+  const submission = useFormSubmission(form, useUpdateWorkspace(), t('settings.company.saved'));
   const [name, address] = useWatch({ control: form.control, name: ['name', 'address'] });
 
   return (
-    <SettingsFormLayout title={t('settings.company.title')} submission={submission}>
+    <FormScreen title={t('settings.company.title')} submission={submission}>
       <Section title={t('settings.company.preview')}>
         <LetterheadPreview name={name.trim()} address={address.trim()} logoKey={settings.logoKey} />
         <LogoActions hasLogo={settings.logoKey !== null} />
@@ -53,6 +53,6 @@ export function CompanyForm({ settings }: CompanyFormProps) {
         autoComplete="street-address"
         multiline
       />
-    </SettingsFormLayout>
+    </FormScreen>
   );
 }

@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import { Button } from '../../components/common/Button';
 import { ListSkeleton } from '../../components/common/ListSkeleton';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Text } from '../../components/common/Text';
 import { AddAddressSheet } from '../../components/settings/AddAddressSheet';
 import { ExtraAddressList } from '../../components/settings/ExtraAddressList';
-import { OfflineNotice } from '../../components/settings/OfflineNotice';
 import { MAX_EXTRA_ADDRESSES } from '../../constants/limits';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useWorkspaceSettings } from '../../hooks/useWorkspaceSettings';

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
 import { FormField } from '../../components/common/FormField';
+import { FormScreen } from '../../components/common/FormScreen';
 import { IconCircle } from '../../components/common/IconCircle';
-import { SettingsFormLayout } from '../../components/settings/SettingsFormLayout';
 import { SettingsIntro } from '../../components/settings/SettingsIntro';
 import { useAccount } from '../../contexts/AccountContext';
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSetPassword } from '../../hooks/useSetPassword';
-import { useSettingsSubmission } from '../../hooks/useSettingsSubmission';
 import { newPasswordSchema } from '../../utils/settingsSchemas';
 
 export function PasswordSettingsScreen() {
@@ -18,10 +18,10 @@ export function PasswordSettingsScreen() {
     resolver: zodResolver(newPasswordSchema),
     defaultValues: { password: '' },
   });
-  const submission = useSettingsSubmission(form, useSetPassword(), t('settings.password.saved'));
+  const submission = useFormSubmission(form, useSetPassword(), t('settings.password.saved'));
 
   return (
-    <SettingsFormLayout title={t('settings.password.title')} submission={submission}>
+    <FormScreen title={t('settings.password.title')} submission={submission}>
       <SettingsIntro
         illustration={<IconCircle icon="key-outline" size={80} />}
         title={t(`settings.password.${account.hasPassword ? 'isSet' : 'setHeading'}`)}
@@ -39,6 +39,6 @@ export function PasswordSettingsScreen() {
         returnKeyType="done"
         onSubmitEditing={submission.submitForm}
       />
-    </SettingsFormLayout>
+    </FormScreen>
   );
 }

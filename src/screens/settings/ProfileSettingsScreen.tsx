@@ -3,13 +3,13 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { Avatar } from '../../components/common/Avatar';
 import { FormField } from '../../components/common/FormField';
-import { SettingsFormLayout } from '../../components/settings/SettingsFormLayout';
+import { FormScreen } from '../../components/common/FormScreen';
 import { SettingsIntro } from '../../components/settings/SettingsIntro';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useAccount } from '../../contexts/AccountContext';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useUpdateProfile } from '../../hooks/useAccountMutations';
-import { useSettingsSubmission } from '../../hooks/useSettingsSubmission';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { profileSchema } from '../../utils/settingsSchemas';
 
 export function ProfileSettingsScreen() {
@@ -19,11 +19,11 @@ export function ProfileSettingsScreen() {
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: account.displayName },
   });
-  const submission = useSettingsSubmission(form, useUpdateProfile(), t('settings.profile.saved'));
+  const submission = useFormSubmission(form, useUpdateProfile(), t('settings.profile.saved'));
   const displayName = useWatch({ control: form.control, name: 'displayName' });
 
   return (
-    <SettingsFormLayout title={t('settings.profile.title')} submission={submission}>
+    <FormScreen title={t('settings.profile.title')} submission={submission}>
       <SettingsIntro
         illustration={<Avatar name={displayName.trim() || account.email} size="large" />}
         title={account.email}
@@ -40,6 +40,6 @@ export function ProfileSettingsScreen() {
         returnKeyType="done"
         onSubmitEditing={submission.submitForm}
       />
-    </SettingsFormLayout>
+    </FormScreen>
   );
 }

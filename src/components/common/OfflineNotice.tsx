@@ -1,6 +1,6 @@
+import { Banner } from './Banner';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useIsOnline } from '../../contexts/useIsOnline';
-import { Banner } from '../common/Banner';
 
 export function OfflineNotice() {
   const { t } = useTranslation();

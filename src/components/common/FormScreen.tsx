@@ -1,21 +1,21 @@
 import type { PropsWithChildren } from 'react';
 
+import { Button } from './Button';
+import { DiscardChangesGuard } from './DiscardChangesGuard';
+import { InlineError } from './InlineError';
 import { OfflineNotice } from './OfflineNotice';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import type { SettingsSubmission } from '../../hooks/useSettingsSubmission';
-import { Button } from '../common/Button';
-import { DiscardChangesGuard } from '../common/DiscardChangesGuard';
-import { InlineError } from '../common/InlineError';
-import { Screen } from '../common/Screen';
-import { ScreenHeader } from '../common/ScreenHeader';
+import type { FormSubmission } from '../../hooks/useFormSubmission';
 
-interface SettingsFormLayoutProps extends PropsWithChildren {
+interface FormScreenProps extends PropsWithChildren {
   title: string;
-  submission: SettingsSubmission;
+  submission: FormSubmission;
 }
 
-export function SettingsFormLayout({ title, submission, children }: SettingsFormLayoutProps) {
+export function FormScreen({ title, submission, children }: FormScreenProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { error, isSaving, hasUnsavedChanges, submitForm } = submission;

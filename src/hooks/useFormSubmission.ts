@@ -1,10 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { UseMutationResult } from '@tanstack/react-query';
+import type { MutationStatus } from '@tanstack/react-query';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useToast } from '../contexts/ToastContext';
 
-export interface SettingsSubmission {
+interface FormMutation<Values> {
+  status: MutationStatus;
+  error: Error | null;
+  mutate: (values: Values, options: { onSuccess: () => void }) => void;
+}
+
+export interface FormSubmission {
   error: Error | null;
   isSaving: boolean;
   hasUnsavedChanges: boolean;
@@ -12,11 +18,11 @@ export interface SettingsSubmission {
 }
 
 /** Sends the values of `form` through `mutation`, then shows `successMessage` and goes back. */
-export function useSettingsSubmission<Values extends FieldValues, Result>(
+export function useFormSubmission<Values extends FieldValues>(
   form: UseFormReturn<Values>,
-  mutation: Pick<UseMutationResult<Result, Error, Values>, 'mutate' | 'status' | 'error'>,
+  mutation: FormMutation<NoInfer<Values>>,
   successMessage: string
-): SettingsSubmission {
+): FormSubmission {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const isSaving = mutation.status === 'pending' || mutation.status === 'success';

@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { ClientFields } from '../../components/clients/ClientFields';
+import { ExistingClientBanner } from '../../components/clients/ExistingClientBanner';
+import { FormScreen } from '../../components/common/FormScreen';
+import { useTranslation } from '../../contexts/LanguageContext';
+import { useSaveClient } from '../../hooks/useClientMutations';
+import { useClients } from '../../hooks/useClients';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import type { ScreenProps } from '../../types/navigation';
+import { clientSchema, emailSchema } from '../../utils/validation';
+
+export function ClientFormScreen({ navigation, route }: ScreenProps<'ClientForm'>) {
+  const clientId = route.params?.clientId;
+  const { t } = useTranslation();
+  const clients = useClients().data ?? [];
+  const client = clients.find(({ id }) => id === clientId);
+  const form = useForm({
+    resolver: zodResolver(clientSchema),
+    defaultValues: {
+      name: client?.name ?? '',
+      email: client?.email ?? '',
+      phone: client?.phone ?? '',
+      notes: client?.notes ?? '',
+    },
+  });
+  const submission = useFormSubmission(form, useSaveClient(clientId), t('clients.saved'));
+  const email = emailSchema.safeParse(useWatch({ control: form.control, name: 'email' })).data;
+  const existingClient =
+    !submission.isSaving &&
+    email !== client?.email &&
+    clients.find((entry) => entry.email === email);
+
+  return (
+    <FormScreen
+      title={t(clientId ? 'clients.editClient' : 'clients.newClient')}
+      submission={{
+        ...submission,
+        hasUnsavedChanges: submission.hasUnsavedChanges && !existingClient,
+      }}>
+      {existingClient && (
+        <ExistingClientBanner
+          clientName={existingClient.name}
+          actionLabel={t('clients.existing.open', { name: existingClient.name })}
+          onPress={() => navigation.replace('ClientDetail', { clientId: existingClient.id })}
+        />
+      )}
+      <ClientFields
+        hasNotes
+        autoFocus={!clientId}
+        control={form.control}
+        onSubmit={submission.submitForm}
+      />
+    </FormScreen>
+  );
+}
