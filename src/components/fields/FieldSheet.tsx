@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { MAX_FIELD_LABEL_LENGTH, MAX_FIELD_VALUE_LENGTH } from '../../constants/limits';
+import { useTranslation } from '../../contexts/LanguageContext';
+import type { LocalReportField } from '../../types/localReport';
+import { reportFieldSchema } from '../../utils/captureSchemas';
+import { findFieldSuggestion, formatFieldValue, splitUnit } from '../../utils/reportFields';
+import { Button } from '../common/Button';
+import { Chip } from '../common/Chip';
+import { FormField } from '../common/FormField';
+import { Sheet, type SheetProps } from '../common/Sheet';
+
+interface FieldSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
+  field: LocalReportField;
+  earlierValue?: string;
+  onSave: (field: LocalReportField) => void;
+  /** Omit for a field that is not in the report yet. */
+  onRemove?: () => void;
+}
+
+/** Closing the sheet saves too, as each other edit of a draft does. */
+export function FieldSheet({
+  field,
+  earlierValue = '',
+  isVisible,
+  onSave,
+  onRemove,
+  onClose,
+}: FieldSheetProps) {
+  const { t, language } = useTranslation();
+  const suggestion = findFieldSuggestion(field.label);
+  const { units = [], presets = [], inputMode } = suggestion ?? {};
+  const savedInput = splitUnit(field.value, units);
+  const { control, handleSubmit, setFocus, setValue } = useForm({
+    resolver: zodResolver(reportFieldSchema),
+    values: {
+      label: field.label,
+      text: savedInput.text,
+      unit: savedInput.unit ?? splitUnit(earlierValue, units).unit ?? units.at(0),
+    },
+  });
+  const unit = useWatch({ control, name: 'unit' });
+
+  function saveField({ label, ...input }: { label: string; text: string; unit?: string }) {
+    onSave({ ...field, label, value: formatFieldValue(input, suggestion, language) });
+  }
+
+  const submitForm = handleSubmit(saveField);
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={field.label || t('capture.fields.custom')}
+      onClose={handleSubmit(saveField, onClose)}
+      footer={
+        <View className="flex-row gap-3">
+          {onRemove && (
+            <Button variant="danger" label={t('capture.fields.remove')} onPress={onRemove} />
+          )}
+          <Button label={t('common.actions.done')} onPress={submitForm} className="flex-1" />
+        </View>
+      }>
+      {!suggestion && (
+        <FormField
+          control={control}
+          name="label"
+          label={t('capture.fields.label')}
+          placeholder={t('capture.fields.labelPlaceholder')}
+          maxCodePoints={MAX_FIELD_LABEL_LENGTH}
+          autoFocus={field.label === ''}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('text')}
+        />
+      )}
+      <View className="gap-2">
+        <FormField
+          control={control}
+          name="text"
+          label={unit ? t('capture.fields.valueWithUnit', { unit }) : t('capture.fields.value')}
+          maxCodePoints={MAX_FIELD_VALUE_LENGTH}
+          inputMode={inputMode}
+          autoFocus={field.label !== ''}
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
+        />
+        <View className="flex-row flex-wrap gap-x-2">
+          {units.length > 1 &&
+            units.map((option) => (
+              <Chip
+                key={option}
+                label={option}
+                isSelected={option === unit}
+                onPress={() => setValue('unit', option)}
+              />
+            ))}
+          {presets.map((text) => {
+            const value = formatFieldValue({ text, unit }, suggestion, language);
+            return <Chip key={text} label={value} onPress={() => onSave({ ...field, value })} />;
+          })}
+          {earlierValue !== '' && (
+            <Chip
+              icon="time-outline"
+              color="primary"
+              label={t('capture.earlier.value', { value: earlierValue })}
+              onPress={() => onSave({ ...field, value: earlierValue })}
+            />
+          )}
+        </View>
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { MarkerEditor } from './MarkerEditor';
+import { PhotoCaption } from './PhotoCaption';
+import { useTranslation } from '../../contexts/LanguageContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useDraftEditor } from '../../hooks/useDraftEditor';
+import type { ZoneReference } from '../../hooks/useZone';
+import type { LocalPhoto } from '../../types/localReport';
+import { IconButton } from '../common/IconButton';
+
+interface SelectedPhotoProps extends ZoneReference {
+  photo: LocalPhoto;
+  aspectRatio: number;
+}
+
+export function SelectedPhoto({ reportId, zoneId, photo, aspectRatio }: SelectedPhotoProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useToast();
+  const { removePhoto, setDamageMarkers } = useDraftEditor(reportId);
+
+  function deletePhoto() {
+    const undoRemoval = removePhoto(zoneId, photo.id);
+    showToast({
+      message: t('capture.photos.deleted'),
+      action: { label: t('common.actions.undo'), onPress: undoRemoval },
+    });
+  }
+
+  return (
+    <View style={{ aspectRatio }} className="w-full overflow-hidden rounded-card">
+      <MarkerEditor
+        photo={photo}
+        onChange={(markers) => setDamageMarkers(zoneId, photo.id, markers)}
+      />
+      <View className="pointer-events-none absolute bottom-2.5 left-2.5 right-[100px] flex-row">
+        <PhotoCaption
+          text={t(
+            photo.damageMarkers.length > 0 ? 'capture.photos.unmarkHint' : 'capture.photos.markHint'
+          )}
+        />
+      </View>
+      <View className="absolute bottom-2 right-2 flex-row rounded-full bg-black/60">
+        <IconButton
+          icon="expand-outline"
+          size={20}
+          color="white"
+          label={t('capture.photos.view')}
+          onPress={() =>
+            navigation.navigate('PhotoViewer', { reportId, zoneId, photoId: photo.id })
+          }
+        />
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          color="white"
+          label={t('capture.photos.delete')}
+          onPress={deletePhoto}
+        />
+      </View>
+    </View>
+  );
+}
