@@ -1,9 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
-import { createFakeBilling } from './billing.fake';
+import { FakeBilling } from './billing.fake';
 import { loadBrowserServices } from './browser/browserServices';
 import { STORAGE_KEYS } from './browser/storageKeys';
 import { App } from '../src/App';
@@ -23,7 +24,7 @@ function registerApp(apiUrl: string, deviceServices: DeviceServices): void {
     apiUrl,
     termsUrl: 'https://example.com/terms',
     privacyUrl: 'https://example.com/privacy',
-    billing: createFakeBilling(),
+    billing: new FakeBilling(AsyncStorage, process.env.EXPO_PUBLIC_BILLING_MODE),
   };
   registerRootComponent(() => createElement(App, { services }));
 }

@@ -1,6 +1,7 @@
 export type BillingStore = 'app_store' | 'play_store';
 
 export interface BillingProduct {
+  store: BillingStore;
   /** `single`, `essential`, `pro`, or `team_5` to `team_25`. */
   productId: string;
   /** Formatted by the store, in the currency of the user's storefront. */
@@ -15,8 +16,7 @@ export interface StoreTransaction {
 }
 
 export type PurchaseResult =
-  | { status: 'purchased'; transaction: StoreTransaction }
-  | { status: 'cancelled' };
+  { status: 'purchased'; transaction: StoreTransaction } | { status: 'cancelled' };
 
 /** The app store's billing. Each method rejects when the store is unreachable or refuses the call. */
 export interface Billing {

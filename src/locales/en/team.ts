@@ -1,1 +1,80 @@
-export const team = {};
+export const team = {
+  seatsUsed: '%{count} of %{limit} seats used',
+  members: 'Members',
+  invitations: 'Pending invitations',
+  you: '%{name} (you)',
+  manageMember: 'Manage %{name}',
+  statuses: { active: 'Active', unseated: 'No seat', invited: 'Invited' },
+  expires: 'Expires %{date}',
+  seePlan: 'See the Team plan',
+  firstInvitation: {
+    title: 'Bring your team in',
+    message: 'Each colleague signs from their own phone, and you see every report.',
+  },
+  upsell: {
+    title: 'Work as a team',
+    message: 'Unlimited reports for 5 people or more, on one subscription.',
+    accounts: { title: 'An account for everyone', message: 'Each report names its author.' },
+    reports: { title: 'Every report in one history', message: 'Members see only their own.' },
+    clients: { title: 'One client book, one logo', message: 'Shared by the whole team.' },
+  },
+  notices: {
+    lapsed: {
+      title: 'Your Team plan has ended',
+      message: 'Members and reports stay. Renew it to cover your members and invite people.',
+    },
+    unseated: {
+      title: { one: '1 member has no seat', other: '%{count} members have no seat' },
+      message: 'Add seats or remove someone. Until then, they use the team’s credits.',
+    },
+  },
+  invite: {
+    title: 'Invite a colleague',
+    message: 'They sign in to Asfound with this address and accept within 14 days.',
+    field: 'E-mail',
+    placeholder: 'colleague@company.com',
+    submit: 'Send invitation',
+    done: 'Invitation sent to %{email}.',
+  },
+  seatLimit: {
+    title: 'All %{limit} seats are taken',
+    message: 'Add a seat, or free one by removing a member or an invitation.',
+    offer: 'With one more seat, your plan costs %{price} a month. We then send this invitation.',
+    maximum: 'That is the most a team can have. Remove a member or an invitation first.',
+  },
+  cancelInvitation: {
+    action: 'Withdraw the invitation to %{name}',
+    title: 'Withdraw this invitation?',
+    message: '%{name} will no longer be able to join, and the seat becomes free.',
+    confirm: 'Withdraw invitation',
+    done: 'Invitation withdrawn.',
+  },
+  removeMember: {
+    action: 'Remove from the team',
+    hint: 'Their reports stay with you',
+    title: 'Remove %{name}?',
+    message:
+      'They lose access at once. Their reports stay in the team’s history, except those still waiting on their phone.',
+    confirm: 'Remove',
+    done: '%{name} was removed from the team.',
+  },
+  transferManagement: {
+    action: 'Make manager',
+    hint: 'You become a member',
+    title: 'Make %{name} the manager?',
+    message:
+      'You become a member and see only your own reports. The subscription stays with the team, and your store bills you until you cancel it.',
+    confirm: 'Transfer management',
+    done: '%{name} now manages the team.',
+  },
+  received: {
+    title: 'Join %{workspaceName}',
+    untitled: 'Join a team',
+    message: '%{inviterName} invited you. The reports in your own workspace stay private.',
+    accept: 'Accept',
+    decline: 'Decline',
+    accepted: 'Welcome to the team. Switch workspace from the menu.',
+    declined: 'Invitation declined.',
+    noSeat: 'This team has no free seat. Ask %{inviterName} to add one.',
+  },
+};

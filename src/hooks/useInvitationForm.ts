@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { useErrorMessage } from './useErrorMessage';
+import { useInviteMember } from './useTeam';
+import { useTranslation } from '../contexts/LanguageContext';
+import { useToast } from '../contexts/ToastContext';
+import { isApiError } from '../utils/apiError';
+import { invitationSchema } from '../utils/team';
+
+export function useInvitationForm(onSent: () => void) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const getErrorMessage = useErrorMessage();
+  const { mutate, error, isPending, reset } = useInviteMember();
+  const form = useForm({ resolver: zodResolver(invitationSchema), defaultValues: { email: '' } });
+  const isSeatLimitReached = isApiError(error, 'seat_limit_reached');
+
+  const submitForm = form.handleSubmit(({ email }) =>
+    mutate(email, {
+      onSuccess: () => {
+        onSent();
+        form.reset();
+        showToast({ message: t('team.invite.done', { email }), tone: 'success' });
+      },
+    })
+  );
+
+  return {
+    control: form.control,
+    submitForm,
+    clearError: reset,
+    isSending: isPending,
+    isSeatLimitReached,
+    errorMessage: error && !isSeatLimitReached ? getErrorMessage(error) : undefined,
+  };
+}
