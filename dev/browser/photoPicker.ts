@@ -11,7 +11,7 @@ function chooseImageFiles(maxFileCount: number): Promise<File[]> {
   input.multiple = maxFileCount > 1;
 
   return new Promise((resolve) => {
-    input.onchange = () => resolve([...(input.files ?? [])].slice(0, maxFileCount));
+    input.onchange = () => resolve(Array.from(input.files ?? []).slice(0, maxFileCount));
     input.oncancel = () => resolve([]);
     input.click();
   });

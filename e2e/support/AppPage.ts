@@ -37,6 +37,10 @@ export class AppPage {
     return this.page.getByRole('button', { name: this.t(...message), exact: true });
   }
 
+  getSheetButton(...message: Message): Locator {
+    return this.page.getByRole('dialog').locator(this.getButton(...message));
+  }
+
   /** Finds a button by one of its texts, such as a list row by its title. */
   getRow(...message: Message): Locator {
     return this.page.getByRole('button').filter({ has: this.getText(...message) });
@@ -64,7 +68,7 @@ export class AppPage {
 
   async scrollToEnd(): Promise<void> {
     await this.page.evaluate(() => {
-      for (const element of document.querySelectorAll('div')) {
+      for (const element of Array.from(document.querySelectorAll('div'))) {
         if (getComputedStyle(element).overflowY === 'auto')
           element.scrollTop = element.scrollHeight;
       }

@@ -32,6 +32,7 @@ export async function waitForSignInCode(address: string): Promise<string> {
   return readCode();
 }
 
+// unpdf is held at 1.0: versions 1.4 and 3 call APIs that Node 20 lacks.
 export async function readAttachedPdf(mail: Mail) {
   const response = await fetch(`${API_URL}/dev/mails/${mail.id}/attachments/0`);
   const pdf = await getDocumentProxy(new Uint8Array(await response.arrayBuffer()));

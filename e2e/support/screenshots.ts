@@ -9,7 +9,7 @@ export const SCREENSHOT_DIRECTORY = path.join(PROJECT_ROOT, 'screenshots');
 /** Waits until the images in the viewport have loaded and two consecutive frames are identical. */
 export async function waitForStableScreen(page: Page): Promise<void> {
   await page.waitForFunction(() =>
-    [...document.images].every((image) => {
+    Array.from(document.images).every((image) => {
       const { top, left, bottom, right } = image.getBoundingClientRect();
       const isInViewport = top < innerHeight && left < innerWidth && bottom > 0 && right > 0;
       return image.complete || !isInViewport;

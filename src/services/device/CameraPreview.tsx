@@ -38,6 +38,7 @@ export function CameraPreview({
       accessibilityRole="image"
       accessibilityLabel={accessibilityLabel}
       enableTorch={isTorchEnabled}
+      animateShutter={false}
       // The app is locked to portrait; without this iOS tags a sideways photo as portrait.
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
