@@ -11,7 +11,9 @@ from sqlalchemy.exc import OperationalError
 from asfound.models.user import User
 from asfound.services import ServerServices
 from dev.database import check_server_connection, create_database, drop_database
+from dev.demo.load import load_demo_data
 from dev.redis_keys import delete_redis_keys
+from dev.services import create_dev_services
 from dev.settings import DevSettings
 
 
@@ -49,6 +51,10 @@ def main() -> None:
     if arguments.reset:
         delete_all_data(settings)
     create_database(settings.database_url)
+    services = create_dev_services(settings)
+    if arguments.demo_data and not has_users(services):
+        print("Loading the demo data; its logins are in dev/README.md", flush=True)
+        load_demo_data(services)
 
 
 if __name__ == "__main__":

@@ -1,4 +1,5 @@
 import os
+import socket
 from functools import partial
 from uuid import uuid4
 
@@ -97,6 +98,14 @@ def shared_smtp_server():
 def smtp_server(shared_smtp_server):
     shared_smtp_server.reset_state()
     return shared_smtp_server
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that refuses connections: it is bound, and nothing listens on it."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
 
 
 @pytest.fixture

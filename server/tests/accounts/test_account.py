@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.auth import build_auth_headers, get_error
+from tests.support.auth import build_auth_headers
+from tests.support.errors import get_error
 
 
 def test_first_sign_in_creates_an_owned_workspace_on_discovery(

@@ -6,8 +6,9 @@ from fastapi.testclient import TestClient
 from asfound.auth.tasks import send_sign_in_code
 from asfound.clock import get_current_time
 from asfound.integrations.mail import TemporaryMailError
-from tests.support.auth import extract_code, get_error
+from tests.support.auth import extract_code
 from tests.support.concurrency import run_concurrently
+from tests.support.errors import get_error
 
 EMAIL = "lea@example.com"
 

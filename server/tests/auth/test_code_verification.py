@@ -4,8 +4,9 @@ import pytest
 
 from asfound.clock import get_current_time
 from asfound.models.auth import SignInCode
-from tests.support.auth import build_auth_headers, get_error
+from tests.support.auth import build_auth_headers
 from tests.support.concurrency import run_concurrently
+from tests.support.errors import get_error
 
 EMAIL = "lea@example.com"
 

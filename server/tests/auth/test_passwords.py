@@ -3,8 +3,8 @@ from datetime import timedelta
 import pytest
 
 from asfound.clock import get_current_time
-from tests.support.auth import get_error
 from tests.support.concurrency import run_concurrently
+from tests.support.errors import get_error
 
 PASSWORD = "correct horse battery"
 

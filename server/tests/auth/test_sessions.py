@@ -8,7 +8,7 @@ from asfound.auth.tasks import purge_expired_auth_records
 from asfound.clock import get_current_time
 from asfound.models.auth import AuthSession, SignInCode
 from asfound.models.rate_limit import RateLimitWindow
-from tests.support.auth import get_error
+from tests.support.errors import get_error
 
 
 @pytest.mark.parametrize("authorization", ["", "Bearer", "Bearer unknown", "Basic dXNlcg=="])

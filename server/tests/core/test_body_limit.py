@@ -4,7 +4,7 @@ import httpx
 import pytest
 
 from asfound.limits import MAX_JSON_BODY_BYTES, MAX_LOGO_BYTES, MAX_PHOTO_BYTES, MEBIBYTE
-from tests.support.auth import get_error
+from tests.support.errors import get_error
 
 MULTIPART = "multipart/form-data; boundary=boundary"
 FILE_PART_HEADER = (

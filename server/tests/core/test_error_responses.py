@@ -5,8 +5,7 @@ from fastapi.testclient import TestClient
 
 from asfound.api import create_app
 from asfound.database import create_session_factory
-from tests.support.auth import get_error
-from tests.support.network import find_free_port
+from tests.support.errors import get_error
 
 
 def test_health_returns_204(anonymous_http_client):
@@ -31,8 +30,8 @@ def test_malformed_body_returns_422(anonymous_http_client, body):
     assert get_error(response) == (422, "validation_failed")
 
 
-def test_database_outage_returns_503(services):
-    database_url = f"mysql+pymysql://root@127.0.0.1:{find_free_port()}/asfound"
+def test_database_outage_returns_503(services, closed_port):
+    database_url = f"mysql+pymysql://root@127.0.0.1:{closed_port}/asfound"
     app = create_app(replace(services, session_factory=create_session_factory(database_url)))
 
     response = TestClient(app).post("/auth/code", json={"email": "lea@example.com"})

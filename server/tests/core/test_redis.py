@@ -7,11 +7,10 @@ from asfound.celery_app import create_celery_app
 from asfound.integrations.events import RedisEventPublisher, SubscriptionError
 from asfound.integrations.task_queue import CeleryTaskQueue, TaskName, create_celery_client
 from asfound.settings import RedisSettings
-from tests.support.network import find_free_port
 
 
-def build_unreachable_settings():
-    return RedisSettings(redis_url=f"redis://127.0.0.1:{find_free_port()}")
+def build_unreachable_settings(closed_port):
+    return RedisSettings(redis_url=f"redis://127.0.0.1:{closed_port}")
 
 
 def pop_message(redis_settings, queue_name):
@@ -42,18 +41,20 @@ def test_worker_registers_every_task_name(services, redis_settings):
     assert set(TaskName) <= set(create_celery_app(services, redis_settings).tasks)
 
 
-def test_enqueue_returns_false_when_redis_is_down():
-    task_queue = CeleryTaskQueue(build_unreachable_settings())
+def test_enqueue_returns_false_when_redis_is_down(closed_port):
+    task_queue = CeleryTaskQueue(build_unreachable_settings(closed_port))
 
     assert task_queue.enqueue_task(TaskName.DELIVER_REPORT, report_id=uuid4()) is False
 
 
-def test_publish_logs_a_warning_when_redis_is_down(caplog):
-    RedisEventPublisher(build_unreachable_settings()).publish_reports_changed(uuid4())
+def test_publish_logs_a_warning_when_redis_is_down(caplog, closed_port):
+    RedisEventPublisher(build_unreachable_settings(closed_port)).publish_reports_changed(uuid4())
 
     assert "was not published" in caplog.text
 
 
-def test_subscribe_raises_when_redis_is_down():
+def test_subscribe_raises_when_redis_is_down(closed_port):
     with pytest.raises(SubscriptionError):
-        asyncio.run(receive_first_event(RedisEventPublisher(build_unreachable_settings())))
+        asyncio.run(
+            receive_first_event(RedisEventPublisher(build_unreachable_settings(closed_port)))
+        )

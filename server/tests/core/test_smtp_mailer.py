@@ -4,7 +4,6 @@ import pytest
 from pydantic import SecretStr
 
 from asfound.integrations.mail import PermanentMailError, SmtpMailer, TemporaryMailError
-from tests.support.network import find_free_port
 from tests.support.smtp import SmtpServer
 
 RECIPIENT = "camille@example.com"
@@ -86,9 +85,9 @@ def test_wrong_password_is_temporary(smtp_server):
         send_message(smtp_server, build_message(), smtp_password=SecretStr("wrong"))
 
 
-def test_refused_connection_is_temporary(smtp_server):
+def test_refused_connection_is_temporary(smtp_server, closed_port):
     with pytest.raises(TemporaryMailError):
-        send_message(smtp_server, build_message(), smtp_port=find_free_port())
+        send_message(smtp_server, build_message(), smtp_port=closed_port)
 
 
 def test_server_without_starttls_is_temporary_and_gets_no_message(smtp_server):

@@ -7,7 +7,6 @@ import time_machine
 from asfound.clock import get_current_time
 from asfound.integrations.s3_storage import S3Storage
 from asfound.integrations.storage import StorageError
-from tests.support.network import find_free_port
 
 
 def test_get_returns_the_stored_bytes(s3_storage):
@@ -27,8 +26,8 @@ def test_delete_ignores_a_missing_key_and_keeps_other_files(s3_storage):
     assert s3_storage.get_file("second.pdf") == b"second"
 
 
-def test_put_raises_when_the_store_is_unreachable(s3_settings):
-    endpoint_url = f"http://127.0.0.1:{find_free_port()}"
+def test_put_raises_when_the_store_is_unreachable(s3_settings, closed_port):
+    endpoint_url = f"http://127.0.0.1:{closed_port}"
     s3_storage = S3Storage(s3_settings.model_copy(update={"s3_endpoint_url": endpoint_url}))
 
     with pytest.raises(StorageError):

@@ -7,7 +7,3 @@ def extract_code(message):
 
 def build_auth_headers(token):
     return {"Authorization": f"Bearer {token}"}
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
