@@ -1,14 +1,25 @@
 """SVG path data for signatures and damage markers, and the size of photo frames."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
+from dataclasses import dataclass
 from itertools import pairwise
 
 from asfound.pdf.document import DocumentPhoto, DocumentSignature, Point
 
 SIGNATURE_WIDTH = 800
 SIGNATURE_HEIGHT = 260
-# Fraction of the photo's long edge. The app draws the same ring.
-MARKER_RADIUS_RATIO = 0.06
+# A ring's radius is 6% of the photo's long edge, as in the app.
+OVERLAY_LONG_EDGE = 1000
+RING_RADIUS = 60
+# A circle of RING_RADIUS from its rightmost point. WeasyPrint draws cubics faster than arcs.
+RING_CURVES = "c0 33 -27 60 -60 60s-60 -27 -60 -60s27 -60 60 -60s60 27 60 60z"
+
+
+@dataclass(frozen=True, kw_only=True)
+class MarkerOverlay:
+    width: float
+    height: float
+    path: str
 
 
 def build_signature_path(signature: DocumentSignature) -> str:
@@ -35,20 +46,19 @@ def build_signature_path(signature: DocumentSignature) -> str:
     )
 
 
-def build_marker_path(photo: DocumentPhoto) -> str:
-    """Return one ring per marker, each as two arcs, in the photo's pixel coordinates."""
-    radius = MARKER_RADIUS_RATIO * max(photo.width, photo.height)
-    arc = f"a{radius:.2f} {radius:.2f} 0 1 0"
-    return "".join(
-        f"M{marker.x * photo.width - radius:.1f} {marker.y * photo.height:.1f}"
-        f"{arc} {2 * radius:.2f} 0{arc} {-2 * radius:.2f} 0Z"
+def build_marker_overlay(photo: DocumentPhoto) -> MarkerOverlay:
+    scale = OVERLAY_LONG_EDGE / max(photo.width, photo.height)
+    width, height = photo.width * scale, photo.height * scale
+    path = "".join(
+        f"M{marker.x * width + RING_RADIUS:.0f} {marker.y * height:.0f}{RING_CURVES}"
         for marker in photo.damage_markers
     )
+    return MarkerOverlay(width=width, height=height, path=path)
 
 
-def get_frame_height(photos: Sequence[DocumentPhoto], frame_width: float) -> float:
-    """Return the height of a row's frames: that of its tallest photo, at most a square."""
-    return round(frame_width * min(1, max(photo.height / photo.width for photo in photos)), 2)
+def get_frame_ratio(photos: Iterable[DocumentPhoto]) -> float:
+    """Return height over width of a row's frames: that of its tallest photo, at most a square."""
+    return min(1, max(photo.height / photo.width for photo in photos))
 
 
 def _build_stroke_path(points: list[Point]) -> str:

@@ -34,8 +34,9 @@ class PdfLabels:
     rental_stages: tuple[str, str]
     earlier_value: str
     omitted_photos_notice: str
-    camera_caption: str
-    library_caption: str
+    photo_name: str
+    taken_at: str
+    imported_at: str
     general_comment: str
     signature_heading: tuple[str, str]
     agreement: str
@@ -74,8 +75,9 @@ PDF_LABELS = {
             "To fit in an e-mail, this PDF shows only the first earlier photo of each zone. "
             "All earlier photos are in report {reference}."
         ),
-        camera_caption="Photo {number} · Taken {time}",
-        library_caption="Photo {number} · Imported · {time}",
+        photo_name="Photo {number}",
+        taken_at="Taken {time}",
+        imported_at="Imported · {time}",
         general_comment="General comment",
         signature_heading=("Signature", "Signatures"),
         agreement="I have checked this report on {subject} and agree with what it records.",
@@ -112,8 +114,9 @@ PDF_LABELS = {
             "Pour tenir dans un e-mail, ce PDF ne reprend que la première photo antérieure de "
             "chaque zone. Toutes figurent dans l’état des lieux n°\u00a0{reference}."
         ),
-        camera_caption="Photo {number} · Prise le {time}",
-        library_caption="Photo {number} · Importée · {time}",
+        photo_name="Photo {number}",
+        taken_at="Prise le {time}",
+        imported_at="Importée · {time}",
         general_comment="Observations générales",
         signature_heading=("Signature", "Signatures"),
         agreement="J’ai vérifié cet état des lieux de {subject} et j’en approuve le contenu.",

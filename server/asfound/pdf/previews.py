@@ -5,8 +5,8 @@ import pypdfium2
 
 PREVIEW_WIDTH_PIXELS = 1000
 PREVIEW_JPEG_QUALITY = 80
-# Bounds the job's time and storage for a 400-photo report. Share PDF gives every page.
-MAX_PREVIEW_PAGES = 12
+# Above the page count of a 400-photo comparison, unless its notes are also at their limit.
+MAX_PREVIEW_PAGES = 80
 
 
 @dataclass(frozen=True)

@@ -27,12 +27,12 @@
 @font-face {
   font-family: 'Report Arabic';
   font-weight: 400;
-  src: url(asset:NotoSansArabic_400Regular.ttf);
+  src: url(asset:IBMPlexSansArabic_400Regular.ttf);
 }
 @font-face {
   font-family: 'Report Arabic';
   font-weight: 700;
-  src: url(asset:NotoSansArabic_700Bold.ttf);
+  src: url(asset:IBMPlexSansArabic_700Bold.ttf);
 }
 @font-face {
   font-family: 'Report Chinese';
@@ -53,9 +53,12 @@
   @bottom-left {
     content: string(footer);
     width: 154mm;
+    overflow: hidden;
+    text-overflow: ellipsis;
     margin: 1.5mm 0 7.5mm;
     border-top: 0.6pt solid #dfe7f0;
     font-size: 7.5pt;
+    white-space: nowrap;
     color: #55657a;
   }
   @bottom-right {
@@ -64,6 +67,7 @@
     margin: 1.5mm 0 7.5mm;
     border-top: 0.6pt solid #dfe7f0;
     font-size: 7.5pt;
+    white-space: nowrap;
     color: #55657a;
   }
 }
@@ -256,8 +260,7 @@ header {
 
 /* Badges */
 .badge {
-  display: inline-block;
-  padding: 0 2.5mm;
+  padding: 0.7mm 2.5mm;
   border-radius: 2.5mm;
   background: #e9eff6 no-repeat 2.2mm 1.1mm / 2.8mm 2.8mm;
   font-size: 7.5pt;
@@ -268,7 +271,8 @@ header {
   color: #55657a;
 }
 h2 .badge {
-  margin: 0.5mm 0 0 3.5mm;
+  margin-left: 3.5mm;
+  line-height: 6mm;
 }
 .good,
 .worn,
@@ -301,9 +305,9 @@ h2 .badge {
   color: #0a62d0;
 }
 
-/* Zones. Photos are inline blocks: flex layout is up to 2.5 times slower, and floats overlap. */
+/* Zones */
 .compared {
-  background: linear-gradient(#c9d4e1, #c9d4e1) no-repeat 50% 0 / 0.6pt 100%;
+  background: url(asset:divider.svg) no-repeat 50% 0 / 0.6pt 100%;
 }
 .note td {
   padding: 0;
@@ -341,26 +345,28 @@ h2 .badge {
 }
 .stage .badge {
   float: right;
+  line-height: 3.6mm;
 }
-figure {
-  display: inline-block;
-  position: relative;
-  margin: 0 3mm 0 0;
-  vertical-align: top;
+/* A line of frames over a line of captions: a box around each photo makes layout slower. */
+.photos {
   font-size: 7pt;
   color: #55657a;
+  white-space: pre;
+  overflow-wrap: normal;
+  break-inside: avoid;
 }
-figure img {
-  display: block;
-  margin-bottom: 0.9mm;
+.photos > img,
+.photos > svg,
+.photos > span {
+  display: inline-block;
+  margin-right: 3mm;
+}
+.photos > img {
   border-radius: 1.5mm;
+}
+.letterboxed {
   background: #f4f8fc;
   object-fit: contain;
-}
-figure svg {
-  position: absolute;
-  top: 0;
-  left: 0;
 }
 
 /* Signatures */

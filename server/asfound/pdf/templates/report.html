@@ -1,4 +1,5 @@
 {% import "macros.html" as macros with context %}
+{% from "photos.html" import render_photo_row with context %}
 {% set report_name = labels.report.format(reference=document.id | format_report_reference) %}
 <!doctype html>
 <html lang="{{ document.language }}">
@@ -8,10 +9,15 @@
   <meta name="description" content="{{ report_name }}">
   <meta name="generator" content="Asfound">
   <meta name="dcterms.created" content="{{ document.received_at.isoformat(timespec='seconds') }}">
+  <style>
+    .photos { tab-size: {{ frame_pitch }}mm }
+    .photos > img, .photos > svg, .photos > span { width: {{ frame_width }}mm }
+    .photos > svg { margin-left: -{{ frame_pitch }}mm }
+  </style>
 </head>
 <body>
   <header
-    data-footer="{{ report_name }} · {{ document.subject | truncate(36, true, '…') }} · {{ labels.made_with }}"
+    data-footer="{{ report_name }} · {{ document.subject | truncate(50, true, '…', 0) }} · {{ labels.made_with }}"
     data-page-count-separator="{{ labels.page_count_separator }}">
     <div class="emblem">
       {% if document.logo_key %}
