@@ -44,6 +44,9 @@ export const FIXED_COLORS = {
   ink: '#0F1F33',
   inkMuted: '#55657A',
   marker: '#E5202A',
+  successOnBlack: DARK_COLORS.success,
+  warningOnBlack: DARK_COLORS.warning,
+  dangerOnBlack: DARK_COLORS.danger,
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS | keyof typeof FIXED_COLORS;

@@ -23,8 +23,8 @@ export type RootStackParamList = {
   ClientDetail: { clientId: string };
   ClientForm: { clientId?: string } | undefined;
 
-  /** `reason` is set when a missing credit opened the screen on top of another. */
-  Plans: { reason: 'insufficient_credits' } | undefined;
+  /** `reason` is set when another screen needs a purchase to continue. */
+  Plans: { reason: 'insufficient_credits' | 'team_plan_required' } | undefined;
   Team: undefined;
 
   Settings: undefined;

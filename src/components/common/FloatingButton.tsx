@@ -10,6 +10,7 @@ export const FLOATING_BUTTON_CLEARANCE = 96;
 interface FloatingButtonProps {
   label: string;
   icon: IconName;
+  isBusy?: boolean;
   onPress: () => void;
 }
 

@@ -13,18 +13,24 @@ export interface MediaSource {
 
 interface MediaImageProps extends PropsWithChildren {
   source: MediaSource;
+  /** A smaller rendition, shown until `source` has loaded. */
+  placeholder?: MediaSource;
   /** Omit when the image is decorative or its button has a label. */
   label?: string;
   contentFit?: ImageContentFit;
+  /** Decodes the image at full size instead of the view's size. */
+  isZoomable?: boolean;
   className?: string;
   style?: ViewStyle;
 }
 
-/** Shows a placeholder until the image has loaded. `children` are drawn over the image. */
+/** Shows an icon until the image has loaded. `children` are drawn over the image. */
 export function MediaImage({
   source,
+  placeholder,
   label = '',
   contentFit = 'cover',
+  isZoomable = false,
   className,
   style,
   children,
@@ -36,9 +42,12 @@ export function MediaImage({
       <Icon name="image-outline" color="inputBorder" />
       <Image
         source={source}
+        placeholder={placeholder}
+        placeholderContentFit={contentFit}
         accessible={label !== ''}
         accessibilityLabel={label}
         contentFit={contentFit}
+        allowDownscaling={!isZoomable}
         cachePolicy="memory-disk"
         style={StyleSheet.absoluteFill}
       />

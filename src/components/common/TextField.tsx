@@ -7,7 +7,7 @@ import { InlineError } from './InlineError';
 import { Text } from './Text';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import { countCodePoints, truncateText } from '../../utils/text';
+import { countCodePoints, limitText } from '../../utils/text';
 
 const COUNTER_THRESHOLD_FRACTION = 0.9;
 
@@ -64,7 +64,7 @@ export function TextField({
           maxFontSizeMultiplier={2}
           secureTextEntry={secureTextEntry && !isRevealed}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          onChangeText={(text) => onChangeText?.(truncateText(text, maxCodePoints))}
+          onChangeText={(text) => onChangeText?.(limitText(text, maxCodePoints))}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);

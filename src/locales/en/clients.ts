@@ -1,1 +1,42 @@
-export const clients = {};
+export const clients = {
+  searchPlaceholder: 'Name, e-mail or phone',
+  newClient: 'New client',
+  editClient: 'Edit client',
+  saved: 'Client saved.',
+  empty: {
+    title: 'No clients yet',
+    message: 'Add one now, or as you make a report. You will only type their details once.',
+  },
+  noResults: { title: 'No clients match', message: 'Check the spelling, or add a new client.' },
+  notFound: { title: 'This client was deleted', message: 'Their reports are still in History.' },
+  fields: {
+    name: 'Name',
+    email: 'E-mail',
+    emailHint: 'The PDF goes to this address.',
+    phone: 'Phone (optional)',
+    notes: 'Notes (optional)',
+    notesHint: 'Notes never appear on a report.',
+  },
+  existing: {
+    title: 'Already in your clients',
+    message: '%{name} has this e-mail address.',
+    open: 'Open %{name}',
+  },
+  detail: {
+    title: 'Client',
+    mail: 'Send an e-mail',
+    call: 'Call',
+    notes: 'Notes',
+    reports: 'Reports',
+    noReports: 'No reports for this client yet',
+    noReportsMessage: 'Their drafts and signed reports will appear here.',
+    local: 'Only on this phone',
+    localMessage: 'These details come from a report that has not been sent yet.',
+  },
+  deletion: {
+    action: 'Delete client',
+    title: 'Delete %{name}?',
+    message: 'They leave your client book. Their reports stay in History, unchanged.',
+    done: 'Client deleted.',
+  },
+};

@@ -1,1 +1,46 @@
-export const history = {};
+export const history = {
+  searchPlaceholder: 'Client, plate or address',
+  days: { today: 'Today', yesterday: 'Yesterday' },
+  bounced: 'An address bounced',
+  credits: {
+    unlimited: 'Unlimited',
+    none: 'No reports left',
+    free: '1 free report',
+    allowance: '%{count} of %{allowance} left',
+    held: { one: '1 report left', other: '%{count} reports left' },
+  },
+  filters: {
+    title: 'Filters',
+    all: 'All',
+    status: 'Status',
+    author: 'Made by',
+    everyone: 'Everyone',
+    remove: 'Remove the filter %{name}',
+    showResults: 'Show reports',
+  },
+  empty: {
+    title: 'No reports yet',
+    message: 'Take the photos, have your client sign, and the PDF goes out to you both.',
+  },
+  noResults: {
+    title: 'No reports match',
+    message: 'Check the spelling, or try with fewer filters.',
+    clear: 'Clear search and filters',
+  },
+  loadMoreFailed: 'Older reports could not be loaded.',
+  loadMore: 'Show older reports',
+  offline: { title: 'You are offline', message: 'You can still make and sign reports.' },
+  queue: {
+    waiting: 'Waiting for connection',
+    safe: {
+      one: '1 signed report is safe on this phone.',
+      other: '%{count} signed reports are safe on this phone.',
+    },
+    sending: { one: 'Sending 1 report', other: 'Sending %{count} reports' },
+    keepOpen: 'Keep the app open.',
+    progress: '%{uploaded} of %{total} photos uploaded.',
+    failed: { one: '1 report was not sent', other: '%{count} reports were not sent' },
+    failedMessage: 'Nothing is lost.',
+    openFailed: 'See why',
+  },
+};
