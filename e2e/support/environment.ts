@@ -11,7 +11,13 @@ export const USES_RUNNING_SERVERS = Boolean(process.env.E2E_APP_URL && process.e
 export const APP_URL = process.env.E2E_APP_URL ?? `http://127.0.0.1:${APP_PORT}`;
 export const API_URL = process.env.E2E_API_URL ?? `http://127.0.0.1:${API_PORT}`;
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it starts no browser UI process for each context.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns CHROMIUM_PATH or the first match on PATH. `undefined` selects Playwright's own browser. */
 export function findChromiumPath(): string | undefined {

@@ -9,6 +9,9 @@ export async function goOffline(page: Page): Promise<void> {
   await page.route(`${APP_URL}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() })
   );
+  // Chromium treats a fulfilled document as a public site, which needs this permission to reach
+  // the API on the loopback address after goOnline.
+  await page.context().grantPermissions(['local-network-access'], { origin: APP_URL });
   await page.context().setOffline(true);
 }
 
