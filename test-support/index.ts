@@ -1,3 +1,4 @@
+export * from './actionSheet';
 export * from './apiBuilders';
 export * from './deferred';
 export * from './fakeApi';
