@@ -1,3 +1,5 @@
+import asyncio
+
 from fastapi import FastAPI
 
 from asfound.accounts.router import router as accounts_router
@@ -6,6 +8,7 @@ from asfound.auth.router import router as auth_router
 from asfound.billing.router import router as billing_router
 from asfound.body_limit import BodyLimitMiddleware
 from asfound.clients.router import router as clients_router
+from asfound.database import MAX_REQUEST_SESSIONS
 from asfound.deliveries.router import router as deliveries_router
 from asfound.error_handlers import add_error_handlers
 from asfound.events.router import router as events_router
@@ -56,4 +59,5 @@ def create_base_app() -> FastAPI:
 def create_app(services: ServerServices) -> FastAPI:
     app = create_base_app()
     app.state.services = services
+    app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSIONS)
     return app

@@ -3,6 +3,8 @@ from sqlalchemy.orm import Session, sessionmaker
 
 SessionFactory = sessionmaker[Session]
 
+MAX_REQUEST_SESSIONS = 40
+
 
 def create_session_factory(database_url: str) -> SessionFactory:
     engine = create_engine(
@@ -11,9 +13,9 @@ def create_session_factory(database_url: str) -> SessionFactory:
         isolation_level="READ COMMITTED",
         connect_args={"charset": "utf8mb4"},
         pool_pre_ping=True,
-        # More connections than the API's 40 request threads, so that no thread waits for one.
+        # Ten connections more than requests can hold, for the WebSockets' access checks.
         pool_size=10,
-        max_overflow=40,
+        max_overflow=MAX_REQUEST_SESSIONS,
         # Keeps users' data out of logged exceptions.
         hide_parameters=True,
     )

@@ -54,7 +54,12 @@ def main() -> None:
     services = create_dev_services(settings)
     if arguments.demo_data and not has_users(services):
         print("Loading the demo data; its logins are in dev/README.md", flush=True)
-        load_demo_data(services)
+        try:
+            load_demo_data(services)
+        except BaseException:
+            # After Ctrl-C, the next run would otherwise take the partial demo data as complete.
+            delete_all_data(settings)
+            raise
 
 
 if __name__ == "__main__":

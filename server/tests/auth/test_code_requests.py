@@ -1,9 +1,12 @@
+from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from fastapi.testclient import TestClient
 
 from asfound.auth.tasks import send_sign_in_code
+from asfound.celery_app import create_celery_app
 from asfound.clock import get_current_time
 from asfound.integrations.mail import TemporaryMailError
 from tests.support.auth import extract_code
@@ -120,3 +123,16 @@ def test_retry_after_a_temporary_smtp_error_mails_a_valid_code(
 
     code = extract_code(smtp_server.messages[0])
     assert verify_credentials(email=EMAIL, code=code).status_code == 200
+
+
+def test_worker_retries_the_task_after_a_temporary_mail_error(
+    anonymous_http_client, services, task_queue, redis_settings
+):
+    post_code_request(anonymous_http_client)
+    [(task_name, ids)] = task_queue.pending_tasks
+    mailer = Mock(send_message=Mock(side_effect=[TemporaryMailError, None]))
+    celery_app = create_celery_app(replace(services, mailer=mailer), redis_settings)
+
+    celery_app.tasks[task_name].apply(kwargs=ids)
+
+    assert mailer.send_message.call_count == 2

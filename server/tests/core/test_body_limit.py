@@ -1,10 +1,10 @@
 import asyncio
 
-import httpx
 import pytest
 
 from asfound.limits import MAX_JSON_BODY_BYTES, MAX_LOGO_BYTES, MAX_PHOTO_BYTES, MEBIBYTE
 from tests.support.errors import get_error
+from tests.support.network import create_async_http_client
 
 MULTIPART = "multipart/form-data; boundary=boundary"
 FILE_PART_HEADER = (
@@ -35,9 +35,7 @@ class OversizedBody:
 
 def send_streaming_request(app, method, path, body, headers):
     """TestClient would read the whole body before it calls the app."""
-    http_client = httpx.AsyncClient(
-        transport=httpx.ASGITransport(app), base_url="http://testserver"
-    )
+    http_client = create_async_http_client(app)
     return asyncio.run(http_client.request(method, path, content=body, headers=headers))
 
 
