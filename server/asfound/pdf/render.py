@@ -1,5 +1,6 @@
 """Report data in, PDF bytes out. Only the worker imports this module, as it loads WeasyPrint."""
 
+import os
 from functools import cache
 
 import pypdfium2
@@ -9,7 +10,7 @@ from weasyprint.text.fonts import FontConfiguration
 from asfound.pdf.document import ReportDocument
 from asfound.pdf.images import ImageLoader, UnreadableImageError, load_photos, select_photos
 from asfound.pdf.template import TEMPLATE_DIRECTORY, render_report_html
-from asfound.pdf.url_fetcher import ReportUrlFetcher
+from asfound.pdf.url_fetcher import PACKAGE_DIRECTORY, ReportUrlFetcher
 
 PDF_VARIANT = "pdf/a-3b"
 # Base64 adds 37%, which keeps the message within MAX_REPORT_EMAIL_BYTES.
@@ -34,6 +35,9 @@ def render_report_pdf(document: ReportDocument, load_image: ImageLoader) -> byte
 
 @cache
 def load_stylesheet() -> tuple[CSS, FontConfiguration]:
+    # Under the host's Fontconfig rules, an installed color emoji font replaces the bundled fonts
+    # for emoji and even digits, and WeasyPrint draws its glyphs blank.
+    os.environ["FONTCONFIG_FILE"] = str(PACKAGE_DIRECTORY / "fonts" / "fonts.conf")
     font_config = FontConfiguration()
     stylesheet = CSS(
         string=(TEMPLATE_DIRECTORY / "report.css").read_text(encoding="utf-8"),
