@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MutationStatus } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useToast } from '../contexts/ToastContext';
@@ -7,7 +8,7 @@ import { useToast } from '../contexts/ToastContext';
 interface FormMutation<Values> {
   status: MutationStatus;
   error: Error | null;
-  mutate: (values: Values, options: { onSuccess: () => void }) => void;
+  mutate: (values: Values) => void;
 }
 
 export interface FormSubmission {
@@ -25,17 +26,19 @@ export function useFormSubmission<Values extends FieldValues>(
 ): FormSubmission {
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const isSaving = mutation.status === 'pending' || mutation.status === 'success';
+  const isSaved = mutation.status === 'success';
+  const isSaving = mutation.status === 'pending' || isSaved;
+
+  // Not in `onSuccess`, which can run before a render has disabled the discard guard.
+  useEffect(() => {
+    if (!isSaved) return;
+    showToast({ message: successMessage, tone: 'success' });
+    navigation.goBack();
+  }, [isSaved, navigation, showToast, successMessage]);
 
   function saveValues(values: Values) {
     // The keyboard's return key stays active while the button is busy.
-    if (isSaving) return;
-    mutation.mutate(values, {
-      onSuccess: () => {
-        showToast({ message: successMessage, tone: 'success' });
-        navigation.goBack();
-      },
-    });
+    if (!isSaving) mutation.mutate(values);
   }
 
   return {

@@ -40,7 +40,8 @@ export function ExtraAddressRow({ address }: ExtraAddressRowProps) {
 
   return (
     <ListRow
-      title={address}
+      // The zero-width space makes a long address wrap before its domain.
+      title={address.replace('@', '\u200B@')}
       leading={<IconCircle icon="mail-outline" size={34} />}
       trailing={
         <View className="-mx-2 h-11 w-11 items-center justify-center">

@@ -13,7 +13,7 @@ export const settings = {
     addName: 'Add your name',
     name: 'Your name',
     nameHint: 'Shown as the author on your next reports.',
-    email: 'You sign in and receive your reports at this address.',
+    email: 'You sign in with this address, and get a copy of each of your reports there.',
     saved: 'Profile saved',
   },
   password: {
@@ -21,7 +21,7 @@ export const settings = {
     isSet: 'Change your password',
     isNotSet: 'Sign in without waiting for a code',
     setHeading: 'Set a password',
-    explanation: 'If you ever forget it, sign in with a code by e-mail and set a new one here.',
+    explanation: 'If you ever forget it, sign in with a code and set a new one here.',
     field: 'New password',
     hint: 'At least 8 characters.',
     tooShort: 'Use at least 8 characters.',
@@ -61,7 +61,7 @@ export const settings = {
     emptyTitle: 'No extra address yet',
     explanation:
       'The author and the client always get the PDF. Add up to %{limit} more addresses, such as your office or your insurer.',
-    listTitle: 'In copy · %{used} of %{limit}',
+    listTitle: '%{used} of %{limit} addresses',
     add: 'Add an address',
     field: 'E-mail',
     placeholder: 'office@company.com',
@@ -77,7 +77,7 @@ export const settings = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'Your drafts stay on this phone until you sign in again.',
+    message: 'Your drafts stay on this phone. You will find them when you sign in again.',
     unsentWarning: 'Sending stops until you sign in again on this phone.',
     confirmWithUnsent: 'Sign out anyway',
   },

@@ -80,7 +80,7 @@ export const settings: Translations['settings'] = {
   signOut: {
     action: 'Se déconnecter',
     title: 'Vous déconnecter ?',
-    message: 'Vos brouillons restent sur ce téléphone jusqu’à votre prochaine connexion.',
+    message: 'Vous retrouverez vos brouillons en vous reconnectant sur ce téléphone.',
     unsentWarning: 'L’envoi ne reprendra qu’à votre prochaine connexion sur ce téléphone.',
     confirmWithUnsent: 'Se déconnecter quand même',
   },

@@ -52,15 +52,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       header={<ScreenHeader title={t('settings.deleteAccount.title')} />}
       footer={
         <>
-          <TextField
-            label={t('settings.deleteAccount.field', { word: CONFIRMATION_WORD })}
-            value={typedWord}
-            onChangeText={setTypedWord}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            returnKeyType="done"
-          />
           {deletion.error && !hasTeamMembers && (
             <InlineError message={getErrorMessage(deletion.error)} />
           )}
@@ -70,7 +61,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
             disabled={typedWord.trim().toUpperCase() !== CONFIRMATION_WORD}
             isBusy={deletion.isPending}
             onPress={deleteAccount}
-            className="mt-1"
           />
         </>
       }>
@@ -81,6 +71,15 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         message={t('settings.deleteAccount.explanation')}
       />
       <DeletionConsequences />
+      <TextField
+        label={t('settings.deleteAccount.field', { word: CONFIRMATION_WORD })}
+        value={typedWord}
+        onChangeText={setTypedWord}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
       <ConfirmSheet
         isVisible={hasTeamMembers}
         variant="primary"

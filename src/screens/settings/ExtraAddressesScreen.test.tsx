@@ -11,6 +11,10 @@ async function renderAddresses(extraAddresses: string[]) {
   return rendered;
 }
 
+function findRemoveButton(address: string) {
+  return screen.findByRole('button', { name: `Remove ${address}` });
+}
+
 async function addAddress(address: string) {
   await fireEvent.press(screen.getByRole('button', { name: 'Add an address' }));
   await fireEvent.changeText(await screen.findByLabelText('E-mail'), address);
@@ -22,7 +26,7 @@ it('adds an address trimmed and in lower case', async () => {
 
   await addAddress(' Office@Example.com ');
 
-  expect(await screen.findByText('office@example.com')).toBeOnTheScreen();
+  expect(await findRemoveButton('office@example.com')).toBeOnTheScreen();
 });
 
 it('keeps an address that another phone added in the meantime', async () => {
@@ -31,7 +35,7 @@ it('keeps an address that another phone added in the meantime', async () => {
 
   await addAddress('office@example.com');
 
-  expect(await screen.findByText('claims@example.com')).toBeOnTheScreen();
+  expect(await findRemoveButton('claims@example.com')).toBeOnTheScreen();
 });
 
 it.each([
@@ -54,26 +58,26 @@ it('disables Add at 5 addresses', async () => {
 it('shows the empty state after the last address is removed', async () => {
   await renderAddresses(['office@example.com']);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Remove office@example.com' }));
+  await fireEvent.press(await findRemoveButton('office@example.com'));
 
   expect(await screen.findByText('No extra address yet')).toBeOnTheScreen();
 });
 
 it('restores a removed address on Undo', async () => {
   await renderAddresses(['office@example.com']);
-  await fireEvent.press(screen.getByRole('button', { name: 'Remove office@example.com' }));
+  await fireEvent.press(await findRemoveButton('office@example.com'));
   await screen.findByText('No extra address yet');
 
   await fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
 
-  expect(await screen.findByText('office@example.com')).toBeOnTheScreen();
+  expect(await findRemoveButton('office@example.com')).toBeOnTheScreen();
 });
 
 it('reports a failed removal', async () => {
   const { api } = await renderAddresses(['office@example.com']);
   api.setRoutes({ 'PATCH /workspace': createErrorResponse(403, 'manager_required') });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Remove office@example.com' }));
+  await fireEvent.press(await findRemoveButton('office@example.com'));
 
   expect(await screen.findByText('Only the manager can do this.')).toBeOnTheScreen();
 });
@@ -84,5 +88,5 @@ it('keeps the list under a notice while offline', async () => {
   await setOnline(false);
 
   expect(await screen.findByText('You are offline')).toBeOnTheScreen();
-  expect(screen.getByText('office@example.com')).toBeOnTheScreen();
+  expect(await findRemoveButton('office@example.com')).toBeOnTheScreen();
 });
