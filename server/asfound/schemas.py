@@ -46,6 +46,9 @@ def replace_lone_surrogates(value: object) -> object:
 
 def normalize_email(email: str) -> str:
     """Return the canonical form of `email`. Raises ValueError if its syntax is invalid."""
+    # Python's email package would decode it in a header, into another address or a line break.
+    if "=?" in email:
+        raise ValueError("email must not contain an RFC 2047 encoded word")
     return validate_email(email.strip().lower(), check_deliverability=False).normalized
 
 

@@ -1,5 +1,7 @@
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
+from datetime import datetime
+from functools import lru_cache
 from urllib.parse import quote
 
 import boto3
@@ -10,6 +12,8 @@ from asfound.clock import get_current_time
 from asfound.integrations.storage import SignedLink, StorageError
 from asfound.limits import SIGNED_LINK_LIFETIME
 from asfound.settings import S3Settings
+
+LINK_CACHE_SIZE = 10_000
 
 CLIENT_CONFIG = Config(
     # boto3 still presigns with Signature Version 2 in some regions.
@@ -35,6 +39,8 @@ class S3Storage:
             aws_secret_access_key=settings.s3_secret_access_key.get_secret_value(),
             config=CLIENT_CONFIG,
         )
+        # Signing dominates the cost of a report's detail, which has up to 1,200 links.
+        self._get_cached_link = lru_cache(LINK_CACHE_SIZE)(self._sign_link)
 
     def put_file(self, key: str, content: bytes, *, content_type: str) -> None:
         with _translate_errors(key):
@@ -53,6 +59,11 @@ class S3Storage:
                 self._s3_client.delete_object(Bucket=self._bucket, Key=key)
 
     def create_link(self, key: str, *, download_file_name: str | None = None) -> SignedLink:
+        current_minute = get_current_time().replace(second=0, microsecond=0)
+        return self._get_cached_link(key, download_file_name, current_minute)
+
+    def _sign_link(self, key: str, download_file_name: str | None, minute: datetime) -> SignedLink:
+        """`minute` is only part of the cache key: a link is reused for one minute at most."""
         parameters = {"Bucket": self._bucket, "Key": key}
         if download_file_name is not None:
             quoted_name = quote(download_file_name, safe="")

@@ -25,4 +25,4 @@ class Storage(Protocol):
         """Delete the files of `keys`. A key without a file is not an error."""
 
     def create_link(self, key: str, *, download_file_name: str | None = None) -> SignedLink:
-        """Sign a link that is valid for SIGNED_LINK_LIFETIME, without a network request."""
+        """Sign a link that expires within SIGNED_LINK_LIFETIME, without a network request."""

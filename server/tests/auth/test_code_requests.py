@@ -45,7 +45,14 @@ def test_code_mail_uses_the_requested_language(
 
 @pytest.mark.parametrize(
     "email",
-    ["", "lea", "lea@", "lea@example.com\r\nBcc: x@example.com", "x" * 250 + "@example.com"],
+    [
+        "",
+        "lea",
+        "lea@",
+        "=?utf-8?q?a=0A?=@example.com",
+        "lea@example.com\r\nBcc: x@example.com",
+        "x" * 250 + "@example.com",
+    ],
 )
 def test_invalid_address_returns_422(anonymous_http_client, email):
     assert get_error(post_code_request(anonymous_http_client, email)) == (422, "validation_failed")

@@ -69,3 +69,12 @@ def test_url_without_a_signature_is_refused(s3_storage):
     url = s3_storage.create_link("first.pdf").url
 
     assert httpx.get(url.partition("?")[0]).status_code == 403
+
+
+@pytest.mark.parametrize(("elapsed_seconds", "is_reused"), [(59, True), (60, False)])
+def test_link_is_reused_for_one_minute(s3_storage, elapsed_seconds, is_reused):
+    with time_machine.travel(get_current_time().replace(second=0), tick=False) as clock:
+        first_link = s3_storage.create_link("first.pdf")
+        clock.shift(elapsed_seconds)
+
+        assert (s3_storage.create_link("first.pdf") == first_link) == is_reused
