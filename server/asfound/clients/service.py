@@ -82,7 +82,8 @@ def _select_clients(membership: Membership) -> Select[Client]:
     last_reports = (
         select(Report.client_id, func.max(Report.signed_at).label("signed_at"))
         .where(Report.is_visible_to(membership))
-        .group_by(Report.client_id)
+        # Grouping by the whole index prefix lets MySQL read one entry per client.
+        .group_by(Report.workspace_id, Report.client_id)
         .subquery()
     )
     return (

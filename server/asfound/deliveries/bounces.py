@@ -48,7 +48,8 @@ def _is_failure_status(part: Message) -> bool:
 
 def _parse_returned_headers(part: Message) -> Message:
     """A report returns the original message whole, or only its headers."""
-    match part.get_content_type(), part.get_payload(decode=not part.is_multipart()):
+    payload = part.get_payload() if part.is_multipart() else part.get_payload(decode=True)
+    match part.get_content_type(), payload:
         case "message/rfc822", [Message() as original_message]:
             return original_message
         case "text/rfc822-headers", bytes(header_bytes):

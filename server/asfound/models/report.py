@@ -33,8 +33,18 @@ class Report(Base):
 
     __tablename__ = "reports"
     __table_args__ = (
-        # One index per History filter, each in page order. The first also covers the search.
-        Index("ix_reports_history", "workspace_id", "signed_at", "id", "search_text"),
+        # In page order: one index that covers the search with all filters, then one per filter.
+        Index(
+            "ix_reports_history",
+            "workspace_id",
+            "signed_at",
+            "id",
+            "search_text",
+            "type",
+            "history_status",
+            "author_id",
+            "client_id",
+        ),
         Index("ix_reports_history_by_author", "workspace_id", "author_id", "signed_at", "id"),
         Index("ix_reports_history_by_client", "workspace_id", "client_id", "signed_at", "id"),
         Index("ix_reports_history_by_status", "workspace_id", "history_status", "signed_at", "id"),

@@ -1,6 +1,9 @@
 """History pages. Each is one query that reads an index in page order from the cursor on."""
 
-from sqlalchemy import ColumnElement, exists, select
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, exists, select
 from sqlalchemy.orm import Session
 
 from asfound.integrations.storage import Storage
@@ -27,11 +30,11 @@ HAS_BOUNCED_DELIVERY = exists().where(
 def get_report_page(
     db_session: Session, storage: Storage, membership: Membership, query: ReportPageQuery
 ) -> ReportPage:
+    page_ids = _select_page_ids(membership, query).subquery()
     rows = db_session.execute(
         select(Report, HAS_BOUNCED_DELIVERY)
-        .where(Report.is_visible_to(membership), *_build_conditions(query))
-        .order_by(Report.signed_at.desc(), Report.id.desc())
-        .limit(query.limit + 1)
+        .join(page_ids, page_ids.c.id == Report.id)
+        .order_by(page_ids.c.signed_at.desc(), page_ids.c.id.desc())
     ).all()
     items = [
         _build_summary(storage, report, has_bounced_delivery=has_bounced_delivery)
@@ -43,9 +46,11 @@ def get_report_page(
 
 
 def list_report_authors(db_session: Session, membership: Membership) -> list[ReportAuthor]:
-    # Two queries: as a subquery, DISTINCT would read every report instead of one per author.
+    # As a query of its own, this reads one index entry per author instead of one per report.
     author_ids = db_session.scalars(
-        select(Report.author_id).distinct().where(Report.is_visible_to(membership))
+        select(Report.author_id)
+        .where(Report.is_visible_to(membership))
+        .group_by(Report.workspace_id, Report.author_id)
     ).all()
     users = db_session.scalars(
         select(User)
@@ -53,6 +58,20 @@ def list_report_authors(db_session: Session, membership: Membership) -> list[Rep
         .order_by(User.display_name, User.email)
     )
     return [ReportAuthor(id=user.id, name=user.display_name or user.email) for user in users]
+
+
+def _select_page_ids(membership: Membership, query: ReportPageQuery) -> Select[datetime, UUID]:
+    """Selects only indexed columns, so that no row is read for a report that does not match."""
+    page_ids_query = (
+        select(Report.signed_at, Report.id)
+        .where(Report.is_visible_to(membership), *_build_conditions(query))
+        .order_by(Report.signed_at.desc(), Report.id.desc())
+        .limit(query.limit + 1)
+    )
+    if query.search:
+        # The optimizer expects early matches, and picks a filter's index that lacks search_text.
+        return page_ids_query.with_hint(Report, "FORCE INDEX (ix_reports_history)")
+    return page_ids_query
 
 
 def _build_conditions(query: ReportPageQuery) -> list[ColumnElement[bool]]:

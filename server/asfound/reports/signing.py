@@ -18,9 +18,10 @@ def has_signature_line(signature: Signature) -> bool:
 
 
 def check_signing_requirements(submission: ReportSubmission) -> None:
+    has_photo_or_note = any(zone.photos or zone.note for zone in submission.zones)
     requirements = {
         "zone": bool(submission.zones),
-        "photo_or_note": any(zone.photos or zone.note for zone in submission.zones),
+        "photo_or_note": has_photo_or_note,
         "client_email": bool(EMAIL_SHAPE_PATTERN.fullmatch(submission.client.email)),
         "signer_name": bool(submission.signer_name),
         "signature": has_signature_line(submission.signature),

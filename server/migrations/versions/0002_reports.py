@@ -11,11 +11,20 @@ down_revision = "0001"
 # The first index backs the workspace_id foreign key. Its columns never change, so updating a
 # report takes no lock on its workspace.
 HISTORY_INDEXES = {
-    "ix_reports_history": ["workspace_id", "signed_at", "id", "search_text"],
+    "ix_reports_history_by_type": ["workspace_id", "type", "signed_at", "id"],
     "ix_reports_history_by_author": ["workspace_id", "author_id", "signed_at", "id"],
     "ix_reports_history_by_client": ["workspace_id", "client_id", "signed_at", "id"],
     "ix_reports_history_by_status": ["workspace_id", "history_status", "signed_at", "id"],
-    "ix_reports_history_by_type": ["workspace_id", "type", "signed_at", "id"],
+    "ix_reports_history": [
+        "workspace_id",
+        "signed_at",
+        "id",
+        "search_text",
+        "type",
+        "history_status",
+        "author_id",
+        "client_id",
+    ],
 }
 
 

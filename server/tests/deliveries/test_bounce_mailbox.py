@@ -56,19 +56,19 @@ def imap_server():
 
 
 @pytest.fixture
-def services(services, imap_server):
+def imap_services(services, imap_server):
     return replace(services, bounce_mailbox=ImapBounceMailbox(imap_server.url))
 
 
 @pytest.fixture
-def receive_reply(services, imap_server, smtp_server):
+def receive_reply(imap_services, imap_server, smtp_server):
     """Put a reply to the first message of `recipient` in the mailbox, and run the bounce task."""
 
     def receive_and_process(template=FAILURE_REPORT, recipient=CLIENT_EMAIL):
         message_id = list_message_ids(smtp_server, recipient)[0]
         reply = template.format(recipient=recipient, message_id=message_id)
         imap_server.messages.append(reply.replace("\n", "\r\n").encode())
-        process_bounces(services)
+        process_bounces(imap_services)
 
     return receive_and_process
 
@@ -133,12 +133,12 @@ def test_bounce_that_precedes_the_commit_of_the_worker_is_kept(
     assert get_delivery_states(http_client, sending_report_id) == expected_states
 
 
-def test_message_stays_unseen_when_the_database_is_unavailable(services, imap_server):
+def test_message_stays_unseen_when_the_database_is_unavailable(imap_services, imap_server):
     reply = FAILURE_REPORT.format(recipient=CLIENT_EMAIL, message_id="<a@example.com>")
     imap_server.messages.append(reply.encode())
 
     with pytest.raises(ConnectionError):
-        process_bounces(replace(services, session_factory=Mock(side_effect=ConnectionError)))
+        process_bounces(replace(imap_services, session_factory=Mock(side_effect=ConnectionError)))
 
     assert imap_server.seen_uids == set()
 

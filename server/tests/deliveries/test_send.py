@@ -4,6 +4,7 @@ from uuid import UUID
 import pytest
 
 from asfound.deliveries.tasks import deliver_report
+from asfound.workspaces.service import lock_workspace
 from tests.deliveries.outcomes import get_attached_pdf, get_attached_text, get_outcome
 from tests.support.concurrency import run_concurrently
 from tests.support.reports import (
@@ -110,6 +111,17 @@ def test_concurrent_workers_send_one_message_per_recipient(
     run_concurrently(lambda _: deliver_report(services, report_id=report_id), range(8))
 
     assert smtp_server.recipients == [CLIENT_EMAIL, AUTHOR_EMAIL]
+
+
+def test_worker_does_not_wait_for_the_workspace_lock(
+    account, db_session, sending_report_id, run_pending_tasks
+):
+    """Send locks the workspace and then the report, so the opposite order would deadlock."""
+    lock_workspace(db_session, account.workspace.id)
+
+    run_pending_tasks()
+
+    assert get_outcome(account.http_client, sending_report_id) == ("sent", None)
 
 
 def test_pdf_names_the_company_as_it_was_at_signing(http_client, smtp_server, run_pending_tasks):

@@ -23,7 +23,7 @@ REPORT_ID = create_id()
 
 
 @pytest.fixture
-def submission(http_client):
+def photo_submission(http_client):
     return build_submission(zones=[build_zone(photos=[create_uploaded_photo(http_client)])])
 
 
@@ -83,33 +83,37 @@ def test_photos_keep_their_order(http_client):
     assert [photo["id"] for photo in stored_photos] == [photo["id"] for photo in photos]
 
 
-def test_same_content_again_returns_the_first_receipt(http_client, submission):
-    first_response = put_report(http_client, submission, REPORT_ID)
+def test_same_content_again_returns_the_first_receipt(http_client, photo_submission):
+    first_response = put_report(http_client, photo_submission, REPORT_ID)
 
-    response = put_report(http_client, dict(reversed(submission.items())), REPORT_ID)
+    response = put_report(http_client, dict(reversed(photo_submission.items())), REPORT_ID)
 
     assert (response.status_code, response.json()) == (200, first_response.json())
 
 
-def test_other_content_returns_409_and_changes_nothing(http_client, submission):
-    put_report(http_client, submission, REPORT_ID)
+def test_other_content_returns_409_and_changes_nothing(http_client, photo_submission):
+    put_report(http_client, photo_submission, REPORT_ID)
 
-    response = put_report(http_client, {**submission, "subject": "Edited"}, REPORT_ID)
+    response = put_report(http_client, {**photo_submission, "subject": "Edited"}, REPORT_ID)
 
     assert get_error(response) == (409, "report_locked")
-    assert get_report(http_client, REPORT_ID)["subject"] == submission["subject"]
+    assert get_report(http_client, REPORT_ID)["subject"] == photo_submission["subject"]
 
 
-def test_concurrent_identical_puts_store_one_report(http_client, submission):
-    responses = run_concurrently(lambda _: put_report(http_client, submission, REPORT_ID), range(8))
+def test_concurrent_identical_puts_store_one_report(http_client, photo_submission):
+    responses = run_concurrently(
+        lambda _: put_report(http_client, photo_submission, REPORT_ID), range(8)
+    )
 
     assert {response.status_code for response in responses} == {200}
     assert list_report_ids(http_client) == [REPORT_ID]
 
 
-def test_one_of_concurrent_different_puts_wins(http_client, submission):
+def test_one_of_concurrent_different_puts_wins(http_client, photo_submission):
     responses = run_concurrently(
-        lambda subject: put_report(http_client, {**submission, "subject": subject}, REPORT_ID),
+        lambda subject: put_report(
+            http_client, {**photo_submission, "subject": subject}, REPORT_ID
+        ),
         "ABCDEF",
     )
 
@@ -133,14 +137,14 @@ def test_photos_missing_lists_the_ids_to_upload_and_stores_nothing(http_client):
     assert list_report_ids(http_client) == []
 
 
-def test_photo_of_another_user_counts_as_missing(member, submission):
-    assert get_error(put_report(member.http_client, submission)) == (409, "photos_missing")
+def test_photo_of_another_user_counts_as_missing(member, photo_submission):
+    assert get_error(put_report(member.http_client, photo_submission)) == (409, "photos_missing")
 
 
-def test_photo_of_another_report_is_refused(http_client, submission):
-    put_report(http_client, submission)
+def test_photo_of_another_report_is_refused(http_client, photo_submission):
+    put_report(http_client, photo_submission)
 
-    assert get_error(put_report(http_client, submission)) == (422, "validation_failed")
+    assert get_error(put_report(http_client, photo_submission)) == (422, "validation_failed")
 
 
 def test_received_at_comes_from_the_server_clock(http_client):
