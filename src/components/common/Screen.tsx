@@ -3,15 +3,14 @@ import { View, type RefreshControlProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-// Leaves room for the error message below a focused field.
-const FOCUSED_FIELD_MARGIN = 48;
-
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator. Laid out as a column. */
   footer?: ReactNode;
   /** When false, `children` fill the body without padding, as a virtualized list needs. */
   isScrollable?: boolean;
+  /** Height kept visible below a focused field. The default fits its error message. */
+  focusedFieldMargin?: number;
   refreshControl?: ReactElement<RefreshControlProps>;
 }
 
@@ -19,6 +18,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  focusedFieldMargin = 48,
   refreshControl,
   children,
 }: ScreenProps) {
@@ -30,7 +30,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          bottomOffset={footerHeight + focusedFieldMargin}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}>
