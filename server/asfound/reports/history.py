@@ -115,6 +115,7 @@ def _build_summary(
         client_name=report.client_name,
         author_id=report.author_id,
         author_name=report.author_name,
+        linked_report_id=report.linked_report_id,
         has_bounced_delivery=has_bounced_delivery,
         thumbnail=create_media_link(storage, thumbnail_key) if thumbnail_key else None,
     )

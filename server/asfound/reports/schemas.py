@@ -35,6 +35,7 @@ class ReportSummary(ReportLink):
     client_name: str
     author_id: UUID | None
     author_name: str
+    linked_report_id: UUID | None
     has_bounced_delivery: bool
     thumbnail: MediaLink | None
 

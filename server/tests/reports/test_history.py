@@ -88,6 +88,14 @@ def test_summary_flags_a_bounced_delivery(http_client, smtp_server, run_pending_
     assert [item["hasBouncedDelivery"] for item in get_page(http_client)["items"]] == [True, False]
 
 
+def test_summary_names_the_linked_report(http_client):
+    earlier_id = create_signed_report(http_client, signedAt="2026-01-01T10:00:00Z")
+
+    create_signed_report(http_client, linkedReportId=earlier_id)
+
+    assert [item["linkedReportId"] for item in get_page(http_client)["items"]] == [earlier_id, None]
+
+
 def test_type_filter_lists_that_type(http_client):
     create_signed_report(http_client, type="vehicle")
     report_id = create_signed_report(http_client, type="free")
