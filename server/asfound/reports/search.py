@@ -8,12 +8,17 @@ FOLDED_CHARACTERS = str.maketrans(
 )
 
 
-def split_search_terms(text: str) -> list[str]:
-    """Return the words of `text` without case or accents."""
-    decomposed_text = unicodedata.normalize("NFKD", text).casefold()
-    base_text = "".join(char for char in decomposed_text if not unicodedata.combining(char))
-    return base_text.translate(FOLDED_CHARACTERS).split()
+def split_search_terms(search: str) -> list[str]:
+    return _fold_text(search).replace("-", " ").split()
 
 
 def build_search_text(*, client_name: str, subject: str) -> str:
-    return " ".join(split_search_terms(f"{client_name} {subject}"))[:SEARCH_TEXT_LENGTH]
+    """Hyphens are dropped, because people type plate numbers with or without them."""
+    return _fold_text(f"{client_name} {subject}").replace("-", "")[:SEARCH_TEXT_LENGTH]
+
+
+def _fold_text(text: str) -> str:
+    """Return `text` without case or accents."""
+    decomposed_text = unicodedata.normalize("NFKD", text).casefold()
+    base_text = "".join(char for char in decomposed_text if not unicodedata.combining(char))
+    return base_text.translate(FOLDED_CHARACTERS)

@@ -149,6 +149,8 @@ def test_client_filter_lists_that_client(http_client):
         ("Hugo", "3 rue du Sacré-Cœur", "sacre-coeur"),
         ("Hugo", "Rue de l’Église", "l'eglise"),
         ("Hugo", "AB-123-CD", "hugo ab 123"),
+        ("Hugo", "AB-123-CD", "ab123cd"),
+        ("Hugo", "AB 123 CD", "AB-123"),
         ("Hugo", "100% wool", "%"),
         ("Hugo", "unit_7", "_"),
         ("Hugo", "A\\B", "\\"),
