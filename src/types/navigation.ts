@@ -15,8 +15,8 @@ export type RootStackParamList = {
   Review: { reportId: string };
   Signature: { reportId: string; signer: 'client' | 'author' };
   ReportDetail: { reportId: string };
-  /** `isEarlier` shows the photos of the linked zone instead of the zone's own. */
-  PhotoViewer: { reportId: string; zoneId: string; photoId: string; isEarlier?: boolean };
+  /** `isEarlier` shows the photos of a draft's linked report instead of its own. */
+  PhotoViewer: { reportId: string; photoId: string; isEarlier?: boolean };
   PdfViewer: { reportId: string };
 
   Clients: undefined;

@@ -25,6 +25,7 @@ export function convertLocalReport(
     id: report.id,
     type: report.type,
     direction: report.direction,
+    linkedReportId: report.linkedReport?.id ?? null,
     status: report.status,
     subject: report.subject,
     clientId: report.client.id,

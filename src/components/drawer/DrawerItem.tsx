@@ -17,6 +17,7 @@ export function DrawerItem({ label, icon, isActive = false, onPress }: DrawerIte
   return (
     <Pressable
       role="button"
+      aria-label={label}
       onPress={() => onPress()}
       className={clsx(
         'min-h-[54px] flex-row items-center gap-4 rounded-full px-4 active:opacity-60',

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { REPORT_TYPE_ICONS } from '../../constants/appearances';
@@ -11,6 +12,8 @@ import { Icon } from '../common/Icon';
 import { MediaImage } from '../common/MediaImage';
 import { StatusBadge } from '../common/StatusBadge';
 import { Text } from '../common/Text';
+
+const THUMBNAIL_CLASSES = 'h-14 w-14 rounded-input min-[360px]:h-[72px] min-[360px]:w-[72px]';
 
 interface ReportCardProps {
   item: HistoryItem;
@@ -30,9 +33,9 @@ export function ReportCard({ item, onPress }: ReportCardProps) {
   return (
     <Card onPress={onPress} className="mb-3 flex-row items-center gap-3 p-3">
       {item.thumbnail ? (
-        <MediaImage source={item.thumbnail} className="h-[72px] w-[72px] rounded-input" />
+        <MediaImage source={item.thumbnail} className={THUMBNAIL_CLASSES} />
       ) : (
-        <View className="h-[72px] w-[72px] items-center justify-center rounded-input bg-primary-tint">
+        <View className={clsx(THUMBNAIL_CLASSES, 'items-center justify-center bg-primary-tint')}>
           <Icon name={typeIcon} size={30} color="primary" />
         </View>
       )}

@@ -9,7 +9,7 @@ export const auth: Translations['auth'] = {
     message: 'Photos, notes et signature. Votre client reçoit le PDF sur-le-champ.',
     email: 'E-mail',
     emailPlaceholder: 'vous@entreprise.fr',
-    assurances: 'Premier état des lieux offert · Hébergé dans l’UE · Sans publicité',
+    assurances: 'Essai offert · Hébergé dans l’UE · Sans pub',
     scenes: { livingRoom: 'Séjour', vehicle: 'Côté gauche' },
   },
   code: {
