@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { useCreditBalance } from './useCreditBalance';
 import { usePlanStatus } from './usePlanStatus';
 import { useDeliveries } from './useReportDetail';
 import { useUploadStatus } from './useUploadStatus';
@@ -10,8 +9,9 @@ import { getSendState, type SendState } from '../utils/sendState';
 export function useSendState(report: LockedReport): SendState {
   const deliveries = useDeliveries(report.id).data ?? [];
   const { isWaitingForConnection } = useUploadStatus(report.id);
-  const hasCredit = useCreditBalance()?.hasCredit ?? false;
-  const { refetch: refetchPlan } = usePlanStatus();
+  const { data: plan, refetch: refetchPlan } = usePlanStatus();
+  // Not `useCreditBalance`, which subtracts this very report.
+  const hasCredit = plan !== undefined && (plan.isUnlimited || plan.remainingCreditCount > 0);
   const lacksCredit = report.failureReason === 'insufficient_credits';
 
   // The cached balance may predate the other phone that spent the last credit.

@@ -26,10 +26,14 @@ export function useSignatureSubmission({ reportId, signer }: RootStackParamList[
         navigation.goBack();
       } else {
         await confirmation.mutateAsync({ reportId, signature });
-        navigation.dispatch(({ routes: [historyRoute] }) =>
+        // History keeps its key, and with it its filters and scroll position.
+        navigation.dispatch(({ routes: [{ key }] }) =>
           CommonActions.reset({
             index: 1,
-            routes: [historyRoute, { name: 'ReportDetail', params: { reportId } }],
+            routes: [
+              { key, name: 'History' },
+              { name: 'ReportDetail', params: { reportId } },
+            ],
           })
         );
       }

@@ -48,9 +48,7 @@ export function SelectedPhoto({ reportId, zoneId, photo, aspectRatio }: Selected
           size={20}
           color="white"
           label={t('capture.photos.view')}
-          onPress={() =>
-            navigation.navigate('PhotoViewer', { reportId, zoneId, photoId: photo.id })
-          }
+          onPress={() => navigation.navigate('PhotoViewer', { reportId, photoId: photo.id })}
         />
         <IconButton
           icon="trash-outline"

@@ -13,7 +13,6 @@ const TILE_CLASSES = 'aspect-[4/3] w-full rounded-input';
 
 interface PhotoGridProps extends Pick<ReportZone, 'photos' | 'pendingPhotos'> {
   reportId: string;
-  zoneId: string;
   zoneName: string;
   isEarlier?: boolean;
   /** `column` suits half a card: one large photo, then two a row. */
@@ -23,7 +22,6 @@ interface PhotoGridProps extends Pick<ReportZone, 'photos' | 'pendingPhotos'> {
 /** Thumbnails that open the photo viewer. It takes no note, so that typing one never re-renders it. */
 export const PhotoGrid = memo(function PhotoGrid({
   reportId,
-  zoneId,
   zoneName,
   photos,
   pendingPhotos = [],
@@ -52,7 +50,7 @@ export const PhotoGrid = memo(function PhotoGrid({
             position: index + 1,
           })}
           onPress={() =>
-            navigation.navigate('PhotoViewer', { reportId, zoneId, photoId: photo.id, isEarlier })
+            navigation.navigate('PhotoViewer', { reportId, photoId: photo.id, isEarlier })
           }
           className={clsx(getCellClasses(index), 'active:opacity-70')}>
           <MarkedPhoto

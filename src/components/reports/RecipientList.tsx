@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { RecipientRow } from './RecipientRow';
 import { useAccount } from '../../contexts/AccountContext';
 import { useTranslation } from '../../contexts/LanguageContext';
@@ -10,6 +12,8 @@ import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { ListSkeleton } from '../common/ListSkeleton';
 
+const KIND_ORDER: DeliveryResponse['kind'][] = ['client', 'author', 'extra'];
+
 interface RecipientListProps {
   report: LockedReport;
 }
@@ -20,6 +24,8 @@ export function RecipientList({ report }: RecipientListProps) {
   const { data: deliveries, error, refetch } = useDeliveries(report.id);
   // No e-mail precedes the PDF, so until it exists each delivery is known to be queued.
   const hasPdf = isServerReport(report) && report.pdfKey !== null;
+  // Rows that are already on screen stay until the deliveries arrive; a skeleton would flash.
+  const [hadPdfAtMount] = useState(hasPdf);
 
   function listExpectedDeliveries(): DeliveryResponse[] {
     const clientDelivery = { email: report.client.email, kind: 'client', state: 'queued' } as const;
@@ -28,8 +34,8 @@ export function RecipientList({ report }: RecipientListProps) {
     return [clientDelivery, { email: account.email, kind: 'author', state: 'queued' }];
   }
 
-  if (!deliveries && hasPdf) {
-    if (!error) return <ListSkeleton rowCount={2} />;
+  if (!deliveries && !error && hadPdfAtMount) return <ListSkeleton rowCount={2} />;
+  if (!deliveries && error && hasPdf) {
     return (
       <ListCard>
         <ListRow
@@ -42,9 +48,13 @@ export function RecipientList({ report }: RecipientListProps) {
     );
   }
 
+  const sortedDeliveries = [...(deliveries?.length ? deliveries : listExpectedDeliveries())].sort(
+    (first, second) => KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind)
+  );
+
   return (
     <ListCard>
-      {(deliveries?.length ? deliveries : listExpectedDeliveries()).map((delivery) => (
+      {sortedDeliveries.map((delivery) => (
         <RecipientRow
           key={delivery.email}
           delivery={delivery}

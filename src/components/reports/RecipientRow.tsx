@@ -30,19 +30,17 @@ export function RecipientRow({ delivery, hasReportFailed }: RecipientRowProps) {
   );
 
   return (
-    // A long address pushes the badge to the next line: cutting it would hide a typing error.
-    <View
-      accessible
-      className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-3">
-      <View className="max-w-full">
-        <Text weight="bold" color={isBounced ? 'danger' : 'foreground'}>
-          {email}
-        </Text>
-        <Text variant="caption" color="muted">
+    // The address has a line of its own: truncating it would hide a typing error.
+    <View accessible className="py-2.5">
+      <Text weight="bold" color={isBounced ? 'danger' : 'foreground'}>
+        {email}
+      </Text>
+      <View className="flex-row items-center gap-2">
+        <Text variant="caption" color="muted" className="flex-1">
           {isBounced ? `${kindLabel} · ${t('reports.recipients.bounceReason')}` : kindLabel}
         </Text>
+        <Badge label={t(`reports.recipients.states.${state}`)} {...STATE_APPEARANCES[state]} />
       </View>
-      <Badge label={t(`reports.recipients.states.${state}`)} {...STATE_APPEARANCES[state]} />
     </View>
   );
 }

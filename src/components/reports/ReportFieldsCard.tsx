@@ -14,7 +14,7 @@ interface ReportFieldsCardProps {
 export function ReportFieldsCard({ report }: ReportFieldsCardProps) {
   const { t, language } = useTranslation();
   const fields = [
-    { label: t(`reports.details.subjects.${report.type}`), value: report.subject },
+    { label: t(`capture.setup.subjectLabels.${report.type}`), value: report.subject },
     ...report.reportFields,
     { label: t('reports.details.signer'), value: report.signerName },
     { label: t('reports.details.signedAt'), value: formatDateTime(report.signedAt, language) },

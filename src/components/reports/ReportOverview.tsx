@@ -7,7 +7,7 @@ import { ReportFieldsCard } from './ReportFieldsCard';
 import { SendStateBanner } from './SendStateBanner';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useIsOnline } from '../../contexts/useIsOnline';
-import { useCopyReport } from '../../hooks/useCopyReport';
+import { useStartReport } from '../../hooks/useStartReport';
 import type { LockedReport } from '../../types/reportContent';
 import { isServerReport } from '../../utils/sendState';
 import { Icon } from '../common/Icon';
@@ -25,7 +25,7 @@ interface ReportOverviewProps {
 export function ReportOverview({ report }: ReportOverviewProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const copyReport = useCopyReport();
+  const { startReport } = useStartReport();
 
   return (
     <View className="gap-4">
@@ -52,7 +52,7 @@ export function ReportOverview({ report }: ReportOverviewProps) {
           subtitle={t('reports.actions.copyHint')}
           leading={<IconCircle icon="copy-outline" />}
           hasChevron
-          onPress={() => copyReport(report.id)}
+          onPress={() => startReport({ sourceReportId: report.id })}
         />
       </ListCard>
       <Section title={t('reports.details.title')}>

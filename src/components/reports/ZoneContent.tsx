@@ -16,7 +16,6 @@ export function ZoneContent({ zone, ...gridProps }: ZoneContentProps) {
   return (
     <>
       <PhotoGrid
-        zoneId={zone.id}
         zoneName={zone.name}
         photos={zone.photos}
         pendingPhotos={zone.pendingPhotos}

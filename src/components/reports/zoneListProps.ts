@@ -3,5 +3,6 @@ export const ZONE_LIST_PROPS = {
   initialNumToRender: 4,
   maxToRenderPerBatch: 4,
   windowSize: 5,
-  contentContainerClassName: 'px-5 pb-6 pt-2',
+  // A class would not reach Review's third-party scroll view.
+  contentContainerStyle: { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 24 },
 };

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -6,10 +7,11 @@ import type { ReportType } from '../../types/api';
 import type { ReportZone } from '../../types/reportContent';
 import { getStageLabels } from '../../utils/reportStages';
 import { hasConditionDegraded } from '../../utils/zoneComparison';
+import { isZoneInspected } from '../../utils/zoneProgress';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
+import { ConditionBadge } from '../common/ConditionBadge';
 import { Text } from '../common/Text';
-import { ZoneConditionBadge } from '../reports/ZoneConditionBadge';
 import { ZoneContent } from '../reports/ZoneContent';
 import { ZoneHeading } from '../reports/ZoneHeading';
 
@@ -32,6 +34,7 @@ export const ComparedZoneCard = memo(function ComparedZoneCard({
 }: ComparedZoneCardProps) {
   const { t } = useTranslation();
   const stageLabels = getStageLabels(type, t);
+  const placeholderSizeClass = [zone, linkedZone].some(hasPhotos) ? 'aspect-[4/3]' : 'py-3';
   const columns = [
     { label: stageLabels.earlier, zone: linkedZone, isEarlier: true },
     { label: stageLabels.later, zone, isEarlier: false },
@@ -50,21 +53,27 @@ export const ComparedZoneCard = memo(function ComparedZoneCard({
           <View
             key={column.label}
             accessible
-            className="flex-1 flex-row flex-wrap items-center justify-between gap-1 self-end">
+            className="flex-1 flex-row flex-wrap content-start items-center justify-between gap-1">
             <Text variant="caption" color="muted" className="py-[3px]">
               {column.label}
             </Text>
-            <ZoneConditionBadge zone={column.zone} />
+            {column.zone.condition && <ConditionBadge condition={column.zone.condition} />}
           </View>
         ))}
       </View>
       <View className="flex-row gap-2.5">
         {columns.map(({ label, ...contentProps }) => (
           <View key={label} className="flex-1 gap-2">
-            {!hasPhotos(contentProps.zone) && [zone, linkedZone].some(hasPhotos) && (
-              <View className="aspect-[4/3] w-full items-center justify-center rounded-input bg-background">
+            {!hasPhotos(contentProps.zone) && (
+              <View
+                className={clsx(
+                  'w-full items-center justify-center rounded-input bg-background',
+                  placeholderSizeClass
+                )}>
                 <Text variant="caption" color="muted">
-                  {t('reports.zone.noPhoto')}
+                  {t(
+                    `reports.zone.${isZoneInspected(contentProps.zone) ? 'noPhoto' : 'notInspected'}`
+                  )}
                 </Text>
               </View>
             )}

@@ -8,6 +8,8 @@ import { summarizeDraft } from '../../utils/review';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface ReviewSummaryCardProps {
   reportId: string;
 }
@@ -18,7 +20,10 @@ export function ReviewSummaryCard({ reportId }: ReviewSummaryCardProps) {
   if (!summary) return null;
 
   const { subject, clientName, photoCount } = summary;
-  const currentDate = formatDate(new Date().toISOString(), language);
+  const currentDate = formatDate(new Date().toISOString(), language).replaceAll(
+    ' ',
+    NO_BREAK_SPACE
+  );
   const stage = getStageLabels(summary.type, t).earlier;
   const photoCountField = {
     id: 'photoCount',
@@ -38,9 +43,9 @@ export function ReviewSummaryCard({ reportId }: ReviewSummaryCardProps) {
         </Text>
       </View>
       <View className="h-px bg-border" />
-      <View className="flex-row flex-wrap gap-x-7 gap-y-3">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-3">
         {[...summary.fields, photoCountField].map(({ id, label, value, earlierValue }) => (
-          <View key={id} accessible className="max-w-full">
+          <View key={id} accessible className="max-w-full grow">
             <Text weight="extrabold">{value || '–'}</Text>
             <Text variant="caption" color="muted">
               {label}

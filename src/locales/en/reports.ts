@@ -101,7 +101,6 @@ export const reports = {
   },
   details: {
     title: 'Details',
-    subjects: { vehicle: 'Vehicle', housing: 'Address', free: 'Subject' },
     signer: 'Signed by',
     author: 'Made by',
     signedAt: 'Signed on',

@@ -61,7 +61,7 @@ export const reports: Translations['reports'] = {
     },
   },
   uploadProgress: 'Photos transférées : %{uploadedPhotoCount} sur %{totalPhotoCount}',
-  offline: 'Hors ligne. Copie enregistrée sur ce téléphone.',
+  offline: 'Hors ligne. Dernier état connu.',
   pdf: {
     open: 'Ouvrir le PDF',
     pageCount: { one: '%{count} page', other: '%{count} pages' },
@@ -104,7 +104,6 @@ export const reports: Translations['reports'] = {
   },
   details: {
     title: 'Détails',
-    subjects: { vehicle: 'Véhicule', housing: 'Adresse', free: 'Objet' },
     signer: 'Signé par',
     author: 'Établi par',
     signedAt: 'Signé le',

@@ -14,7 +14,7 @@ import { formatDateTime } from '../../utils/dates';
 
 /** Opens on one photo and swipes through those of the whole report, zone after zone. */
 export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
-  const { reportId, zoneId, photoId, isEarlier } = route.params;
+  const { reportId, photoId, isEarlier } = route.params;
   const { t, language } = useTranslation();
   const getPhotoSource = usePhotoSource();
   const localZones = useLocalReport(reportId, (report) =>
@@ -25,9 +25,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
 
   const zones: ReportZone[] = localZones ?? detailQuery.data?.zones ?? [];
   const items = zones.flatMap((zone) => zone.photos.map((photo) => ({ zone, photo })));
-  const index =
-    selectedIndex ??
-    items.findIndex(({ zone, photo }) => zone.id === zoneId && photo.id === photoId);
+  const index = selectedIndex ?? items.findIndex(({ photo }) => photo.id === photoId);
   if (!items[index]) return <ViewerFallback query={detailQuery} />;
 
   const zoneName = items[index].zone.name;
