@@ -3,20 +3,18 @@ import type { ReportClient } from '../types/localReport';
 // Keeps "New client" on screen; the search reaches the other clients.
 const RECENT_CLIENT_COUNT = 3;
 
-/** Returns the first few `clients`. `selectedClient` replaces its own entry, or else comes first. */
+function includeClient(clients: ReportClient[], client: ReportClient | undefined): ReportClient[] {
+  if (!client) return clients;
+  const entry = clients.find(({ id, email }) => id === client.id || email === client.email);
+  return entry ? clients.map((other) => (other === entry ? client : other)) : [client, ...clients];
+}
+
+/** Returns the first few `clients`. Each of `includedClients` replaces its own entry, or else comes first. */
 export function getRecentClients(
   clients: ReportClient[],
-  selectedClient?: ReportClient
+  includedClients: (ReportClient | undefined)[]
 ): ReportClient[] {
-  const options = clients.slice(0, RECENT_CLIENT_COUNT);
-  if (!selectedClient) return options;
-
-  const selectedIndex = options.findIndex(
-    ({ id, email }) => id === selectedClient.id || email === selectedClient.email
-  );
-  return selectedIndex >= 0
-    ? options.map((client, index) => (index === selectedIndex ? selectedClient : client))
-    : [selectedClient, ...options].slice(0, RECENT_CLIENT_COUNT);
+  return includedClients.reduce(includeClient, clients.slice(0, RECENT_CLIENT_COUNT));
 }
 
 /** Carries an unsuccessful search over to the new client's form. */

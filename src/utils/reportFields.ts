@@ -12,8 +12,15 @@ const SEPARATORS = {
   fr: { thousands: NO_BREAK_SPACE, decimal: ',', percent: NO_BREAK_SPACE },
 };
 
-const INTEGER_PATTERN = /^(\d+|\d{1,3}([.,]\d{3})+)$/;
+const NUMBER_AND_SUFFIX_PATTERN = /^(\d[\d\s.,]*)(\D*)$/;
+const THOUSANDS_SPACE_PATTERN = /\s(?=\d{3}\b)/g;
+const GROUPED_INTEGER_PATTERN = /^\d{1,3}([.,]\d{3})+$/;
 const DECIMAL_PATTERN = /^(\d+)(?:[.,](\d*))?$/;
+
+export interface FieldInput {
+  text: string;
+  unit?: string;
+}
 
 /** Matches the label in each language, because a field of an earlier report has only its label. */
 export function findFieldSuggestion(label: string): FieldSuggestion | undefined {
@@ -38,34 +45,41 @@ export function getUnusedSuggestions({
   );
 }
 
-/** Splits "48,210 km" into its number and one of `units`. Any other text is returned whole. */
-export function splitUnit(value: string, units: string[] = []): { text: string; unit?: string } {
-  const [, numberText = '', suffix] = /^([\d\s.,]+)(\D+)$/.exec(value.trim()) ?? [];
-  const unit = units.find((candidate) => candidate.toLowerCase() === suffix?.toLowerCase());
-  return { text: (unit ? numberText : value).trim(), unit };
+/** "1,234" is an integer in a `numeric` field, and has three decimals in a `decimal` field. */
+function removeThousandsSeparators(text: string, { inputMode }: FieldSuggestion): string {
+  const compactText = text.replace(THOUSANDS_SPACE_PATTERN, '');
+  const isGrouped = inputMode === 'numeric' && GROUPED_INTEGER_PATTERN.test(compactText);
+  return isGrouped ? compactText.replace(/\D/g, '') : compactText;
 }
 
-/** "1,234" is an integer in a `numeric` field, and has three decimals in a `decimal` field. */
-function formatNumber(text: string, { inputMode }: FieldSuggestion, language: Language) {
-  if (inputMode === 'text') return undefined;
-  const { thousands, decimal } = SEPARATORS[language];
-  const compactText = text.replace(/\s/g, '');
-  if (inputMode === 'numeric' && INTEGER_PATTERN.test(compactText)) {
-    const digits = compactText.replace(/\D/g, '').replace(/^0+(?=\d)/, '');
-    return digits.replace(/\B(?=(\d{3})+$)/g, thousands);
-  }
-  return DECIMAL_PATTERN.exec(compactText)?.slice(1).filter(Boolean).join(decimal);
+/** Parses "48,210 km" into the editable "48210" and its unit. Any other text is returned whole. */
+export function parseFieldValue(
+  value: string,
+  suggestion: FieldSuggestion | undefined
+): FieldInput {
+  const text = value.trim();
+  const [, numberText, suffix] = NUMBER_AND_SUFFIX_PATTERN.exec(text) ?? [];
+  if (!suggestion?.units || !numberText) return { text };
+
+  const unit = suggestion.units.find((name) => name.toLowerCase() === suffix.toLowerCase());
+  if (suffix !== '' && !unit) return { text };
+  return { text: removeThousandsSeparators(numberText.trim(), suggestion), unit };
 }
 
 /** Returns the value as the report prints it. Text that is not a number stays as typed. */
 export function formatFieldValue(
-  input: { text: string; unit?: string },
+  input: FieldInput,
   suggestion: FieldSuggestion | undefined,
   language: Language
 ): string {
-  const { text, unit = input.unit } = splitUnit(input.text, suggestion?.units);
-  const numberText = suggestion && formatNumber(text, suggestion, language);
-  if (!numberText) return input.text.trim();
-  if (!unit) return numberText;
-  return numberText + (unit === '%' ? SEPARATORS[language].percent : NO_BREAK_SPACE) + unit;
+  const { text, unit = input.unit } = parseFieldValue(input.text, suggestion);
+  const [, integerDigits, decimalDigits] = DECIMAL_PATTERN.exec(text) ?? [];
+  if (!unit || !integerDigits) return input.text.trim();
+
+  const { thousands, decimal, percent } = SEPARATORS[language];
+  const suffix = (unit === '%' ? percent : NO_BREAK_SPACE) + unit;
+  if (decimalDigits) return integerDigits + decimal + decimalDigits + suffix;
+  // A `decimal` field is never grouped, because its separator would be read back as a decimal one.
+  if (suggestion?.inputMode === 'decimal') return integerDigits + suffix;
+  return integerDigits.replace(/^0+(?=\d)/, '').replace(/\B(?=(\d{3})+$)/g, thousands) + suffix;
 }

@@ -77,7 +77,7 @@ export function Viewfinder({
         </View>
         <ShutterButton
           disabled={previewStatus !== 'ready' || !!limitMessage}
-          onPress={() => session.takePhoto({ id: zoneId, name: zone.name })}
+          onPress={() => void session.takePhoto({ id: zoneId, name: zone.name })}
         />
         <View className="flex-1 items-end">
           <NextStepButton reportId={reportId} nextZone={zone.nextZone} />

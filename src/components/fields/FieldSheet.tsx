@@ -6,7 +6,12 @@ import { MAX_FIELD_LABEL_LENGTH, MAX_FIELD_VALUE_LENGTH } from '../../constants/
 import { useTranslation } from '../../contexts/LanguageContext';
 import type { LocalReportField } from '../../types/localReport';
 import { reportFieldSchema } from '../../utils/captureSchemas';
-import { findFieldSuggestion, formatFieldValue, splitUnit } from '../../utils/reportFields';
+import {
+  findFieldSuggestion,
+  formatFieldValue,
+  parseFieldValue,
+  type FieldInput,
+} from '../../utils/reportFields';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { FormField } from '../common/FormField';
@@ -32,22 +37,27 @@ export function FieldSheet({
   const { t, language } = useTranslation();
   const suggestion = findFieldSuggestion(field.label);
   const { units = [], presets = [], inputMode } = suggestion ?? {};
-  const savedInput = splitUnit(field.value, units);
+  const savedInput = parseFieldValue(field.value, suggestion);
   const { control, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(reportFieldSchema),
     values: {
       label: field.label,
       text: savedInput.text,
-      unit: savedInput.unit ?? splitUnit(earlierValue, units).unit ?? units.at(0),
+      unit: savedInput.unit ?? parseFieldValue(earlierValue, suggestion).unit ?? units.at(0),
     },
   });
   const unit = useWatch({ control, name: 'unit' });
 
-  function saveField({ label, ...input }: { label: string; text: string; unit?: string }) {
+  function saveField({ label, ...input }: FieldInput & { label: string }) {
     onSave({ ...field, label, value: formatFieldValue(input, suggestion, language) });
   }
 
   const submitForm = handleSubmit(saveField);
+
+  function submitText(text: string) {
+    setValue('text', text);
+    void submitForm();
+  }
 
   return (
     <Sheet
@@ -98,16 +108,19 @@ export function FieldSheet({
                 onPress={() => setValue('unit', option)}
               />
             ))}
-          {presets.map((text) => {
-            const value = formatFieldValue({ text, unit }, suggestion, language);
-            return <Chip key={text} label={value} onPress={() => onSave({ ...field, value })} />;
-          })}
+          {presets.map((text) => (
+            <Chip
+              key={text}
+              label={formatFieldValue({ text, unit }, suggestion, language)}
+              onPress={() => submitText(text)}
+            />
+          ))}
           {earlierValue !== '' && (
             <Chip
               icon="time-outline"
               color="primary"
               label={t('capture.earlier.value', { value: earlierValue })}
-              onPress={() => onSave({ ...field, value: earlierValue })}
+              onPress={() => submitText(earlierValue)}
             />
           )}
         </View>

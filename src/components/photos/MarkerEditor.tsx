@@ -45,6 +45,7 @@ export function MarkerEditor({ photo, onChange }: MarkerEditorProps) {
         <MarkedPhoto
           photo={photo}
           source={{ uri: photoFileStore.getUri(photo.fileName) }}
+          placeholder={{ uri: photoFileStore.getUri(photo.thumbnailFileName) }}
           contentFit="contain"
           className="pointer-events-none flex-1"
         />

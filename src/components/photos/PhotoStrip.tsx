@@ -23,13 +23,18 @@ export function PhotoStrip({
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
 
+  function scrollToNewestPhoto() {
+    if (selectedPhotoId === photos.at(-1)?.id)
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={scrollToNewestPhoto}
       className="-ml-1 grow-0">
       {photos.map((photo, index) => (
         <Pressable

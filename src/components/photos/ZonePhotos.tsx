@@ -15,14 +15,21 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 
-export function ZonePhotos(zoneReference: ZoneReference) {
+interface ZonePhotosProps extends ZoneReference {
+  initialPhoto: 'first' | 'last';
+}
+
+export function ZonePhotos({ initialPhoto, ...zoneReference }: ZonePhotosProps) {
   const { t } = useTranslation();
   const permission = useCameraPermission();
   const { pickPhotos } = useDraftEditor(zoneReference.reportId);
   const photos = useZone(zoneReference, (zone) => zone.photos) ?? [];
   const pendingPhotoCount = useZone(zoneReference, (zone) => zone.pendingPhotos.length) ?? 0;
   const limitMessage = usePhotoLimitMessage(zoneReference);
-  const [selectedPhotoId, setSelectedPhotoId] = useState<string>();
+  // Without an id the selection follows the newest photo.
+  const [selectedPhotoId, setSelectedPhotoId] = useState(
+    initialPhoto === 'first' ? photos.at(0)?.id : undefined
+  );
 
   const selectedPhoto = photos.find(({ id }) => id === selectedPhotoId) ?? photos.at(-1);
   const photoCount = photos.length + pendingPhotoCount;

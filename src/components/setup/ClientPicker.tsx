@@ -20,6 +20,9 @@ import { Text } from '../common/Text';
 
 const MAX_SEARCH_RESULT_COUNT = 20;
 
+/** The `focusedFieldMargin` that keeps two search results above the keyboard. */
+export const SEARCH_RESULTS_CLEARANCE = 140;
+
 interface ClientPickerProps {
   value: ReportClient | undefined;
   isMissing?: boolean;
@@ -31,6 +34,8 @@ export function ClientPicker({ value, isMissing = false, onChange }: ClientPicke
   const [searchText, setSearchText] = useState('');
   // Constant until a client is added, so that reopening the sheet keeps what was typed.
   const [newClientId, setNewClientId] = useState(() => randomUUID());
+  // A typed client is not in the book, and must stay in the list when another one is selected.
+  const [pinnedClient, setPinnedClient] = useState(value);
   const { data: clients, isPending, refetch } = useClients(searchText);
   const sheet = useSheet<{ client: ReportClient; isNew: boolean }>();
 
@@ -38,7 +43,7 @@ export function ClientPicker({ value, isMissing = false, onChange }: ClientPicke
   const isSearching = searchText !== '';
   const options = isSearching
     ? matchingClients.slice(0, MAX_SEARCH_RESULT_COUNT)
-    : getRecentClients(matchingClients, value);
+    : getRecentClients(matchingClients, [pinnedClient, value]);
 
   function selectClient(client: ReportClient) {
     Keyboard.dismiss();
@@ -49,6 +54,7 @@ export function ClientPicker({ value, isMissing = false, onChange }: ClientPicke
   function submitSheet(client: ReportClient) {
     sheet.closeSheet();
     setNewClientId(randomUUID());
+    setPinnedClient(client);
     selectClient(client);
   }
 

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SEARCH_RESULTS_CLEARANCE } from './ClientPicker';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -16,6 +17,7 @@ export function SetupLayout(screenProps: SetupLayoutProps) {
   return (
     <Screen
       header={<ScreenHeader title={t('common.actions.newReport')} step="setup" />}
+      focusedFieldMargin={SEARCH_RESULTS_CLEARANCE}
       {...screenProps}
     />
   );

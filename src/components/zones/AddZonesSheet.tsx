@@ -79,6 +79,14 @@ export function AddZonesSheet({ reportId, isVisible, onClose }: AddZonesSheetPro
         </View>
       }>
       <View className="gap-2">
+        {addedNames.length > 0 && (
+          <View aria-live="polite" className="flex-row gap-1.5">
+            <Icon name="checkmark-circle" size={18} color="success" />
+            <Text variant="caption" color="success" numberOfLines={2} className="flex-1">
+              {t('capture.zone.added', { names: addedNames.join(', ') })}
+            </Text>
+          </View>
+        )}
         <FormField
           control={control}
           name="name"
@@ -100,14 +108,6 @@ export function AddZonesSheet({ reportId, isVisible, onClose }: AddZonesSheetPro
             />
           ))}
         </ChipRow>
-        {addedNames.length > 0 && (
-          <View aria-live="polite" className="flex-row gap-1.5">
-            <Icon name="checkmark-circle" size={18} color="success" />
-            <Text variant="caption" color="success" numberOfLines={2} className="flex-1">
-              {t('capture.zone.added', { names: addedNames.join(', ') })}
-            </Text>
-          </View>
-        )}
       </View>
     </Sheet>
   );

@@ -83,6 +83,7 @@ export function ZoneList({ reportId, title, zones, onAddZone }: ZoneListProps) {
         />
       </View>
       <DraggableFlatList
+        testID="zone-list"
         data={zones}
         keyExtractor={({ id }) => id}
         renderItem={renderZone}

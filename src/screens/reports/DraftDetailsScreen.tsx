@@ -1,7 +1,7 @@
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { ClientPicker } from '../../components/setup/ClientPicker';
+import { ClientPicker, SEARCH_RESULTS_CLEARANCE } from '../../components/setup/ClientPicker';
 import { SubjectField } from '../../components/setup/SubjectField';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
@@ -18,6 +18,7 @@ export function DraftDetailsScreen({ route, navigation }: ScreenProps<'DraftDeta
 
   return (
     <Screen
+      focusedFieldMargin={SEARCH_RESULTS_CLEARANCE}
       header={
         <ScreenHeader
           title={t('capture.setup.detailsTitle')}

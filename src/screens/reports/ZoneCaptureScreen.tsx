@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -13,16 +15,19 @@ import { useZone } from '../../hooks/useZone';
 import type { ScreenProps } from '../../types/navigation';
 import { getZonePosition } from '../../utils/zoneProgress';
 
+// Keeps the phrases below the note above the keyboard.
+const NOTE_PHRASES_CLEARANCE = 110;
+
 export function ZoneCaptureScreen({ route: { params }, navigation }: ScreenProps<'ZoneCapture'>) {
   const { t } = useTranslation();
   const zone = useZone(params, getZonePosition);
+  const [isAboveCamera] = useState(() => navigation.getState().routes.at(-2)?.name === 'Camera');
   if (!zone) return <Screen />;
 
   const { reportId, zoneId } = params;
   const { name, position, zoneCount, nextZone } = zone;
 
   function openNextStep() {
-    const isAboveCamera = navigation.getState().routes.at(-2)?.name === 'Camera';
     if (!nextZone) navigation.navigate('Review', { reportId }, { pop: true });
     else if (isAboveCamera) navigation.popTo('Camera', { reportId, zoneId: nextZone.id });
     else navigation.setParams({ zoneId: nextZone.id });
@@ -32,6 +37,7 @@ export function ZoneCaptureScreen({ route: { params }, navigation }: ScreenProps
     // The key resets the scroll position and the selected photo.
     <Screen
       key={zoneId}
+      focusedFieldMargin={NOTE_PHRASES_CLEARANCE}
       header={
         <ScreenHeader
           step="zones"
@@ -50,7 +56,7 @@ export function ZoneCaptureScreen({ route: { params }, navigation }: ScreenProps
         />
       }>
       <EarlierZoneCard {...params} />
-      <ZonePhotos {...params} />
+      <ZonePhotos {...params} initialPhoto={isAboveCamera ? 'last' : 'first'} />
       <Section title={t('capture.zone.condition')}>
         <ConditionPicker {...params} />
         <DegradationNotice {...params} />
