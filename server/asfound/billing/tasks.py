@@ -29,4 +29,5 @@ def _lock_due_entitlement(db_session: Session) -> Entitlement | None:
         .order_by(Entitlement.next_refresh_at)
         .limit(1)
         .with_for_update(skip_locked=True)
+        .execution_options(populate_existing=True)
     )

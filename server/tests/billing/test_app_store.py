@@ -53,13 +53,23 @@ def test_sandbox_purchase_returns_422_by_default(account, app_store, app_store_s
     assert submit_purchase(account, app_store_sandbox.set_single()).status_code == 422
 
 
+@pytest.mark.parametrize("production_error", [(404, 4040010), (401, None)])
 def test_sandbox_purchase_succeeds_with_accept_test_purchases(
+    account, app_store, app_store_sandbox, store_settings, production_error
+):
+    store_settings.accept_test_purchases = True
+    app_store.set_error(*production_error, "2000")
+
+    assert redeem_purchase(account, app_store_sandbox.set_subscription("pro"))["plan"] == "pro"
+
+
+def test_production_error_stays_temporary_when_sandbox_lacks_transaction(
     account, app_store, app_store_sandbox, store_settings
 ):
     store_settings.accept_test_purchases = True
-    app_store.set_error(404, 4040010, "2000")
+    app_store_sandbox.set_error(404, 4040010)
 
-    assert redeem_purchase(account, app_store_sandbox.set_subscription("pro"))["plan"] == "pro"
+    assert submit_purchase(account, app_store.set_error(401, None)).status_code == 503
 
 
 def test_upgrade_takes_effect_immediately(account, app_store, clock):

@@ -18,7 +18,3 @@ def get_account(account):
 def get_member_path(manager, account):
     ids_by_email = {member["email"]: member["id"] for member in get_team(manager)["members"]}
     return f"/members/{ids_by_email[account.user.email]}"
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

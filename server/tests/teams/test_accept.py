@@ -4,10 +4,10 @@ import pytest
 
 from asfound.clock import get_current_time
 from tests.support.concurrency import run_concurrently
+from tests.support.errors import get_error
 from tests.teams.requests import (
     create_invitation,
     get_account,
-    get_error,
     get_member_path,
     get_team,
 )

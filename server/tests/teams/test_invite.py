@@ -4,7 +4,8 @@ import pytest
 
 from asfound.clock import get_current_time
 from tests.support.concurrency import run_concurrently
-from tests.teams.requests import create_invitation, get_error, get_team, send_invitation
+from tests.support.errors import get_error
+from tests.teams.requests import create_invitation, get_team, send_invitation
 
 
 def test_invitation_is_listed_with_normalized_email(manager):

@@ -5,7 +5,8 @@ import pytest
 
 from asfound.clock import get_current_time
 from tests.support.concurrency import run_concurrently
-from tests.teams.requests import get_account, get_error, get_member_path, get_team
+from tests.support.errors import get_error
+from tests.teams.requests import get_account, get_member_path, get_team
 
 
 def list_member_roles(manager):

@@ -107,18 +107,19 @@ class AppStoreVerifier:
 
     def _fetch_transaction(self, transaction_id: str) -> tuple[str, TransactionInfo]:
         """Returns the base URL of the environment that knows transaction_id, and its payload."""
-        api_urls = [self._settings.app_store_api_url]
-        if self._settings.accept_test_purchases:
-            api_urls.append(self._settings.app_store_sandbox_api_url)
-        for api_url in api_urls:
-            url = f"{api_url}/inApps/v1/transactions/{quote(transaction_id, safe='')}"
-            response = self._send_request(url)
-            if not is_unknown_transaction(response):
-                payload = parse_response(response, TransactionInfoResponse)
-                return api_url, decode_signed_payload(
-                    payload.signed_transaction_info, TransactionInfo
-                )
-        raise TransactionRejectedError("the App Store does not know transaction_id")
+        path = f"/inApps/v1/transactions/{quote(transaction_id, safe='')}"
+        api_url = self._settings.app_store_api_url
+        response = self._send_request(api_url + path)
+        # Production answers 404 for a sandbox purchase, and 401 until the app's first release.
+        if response.is_client_error and self._settings.accept_test_purchases:
+            sandbox_url = self._settings.app_store_sandbox_api_url
+            sandbox_response = self._send_request(sandbox_url + path)
+            if not is_unknown_transaction(sandbox_response):
+                api_url, response = sandbox_url, sandbox_response
+        if is_unknown_transaction(response):
+            raise TransactionRejectedError("the App Store does not know transaction_id")
+        payload = parse_response(response, TransactionInfoResponse)
+        return api_url, decode_signed_payload(payload.signed_transaction_info, TransactionInfo)
 
     def _verify_subscription(
         self, api_url: str, original_transaction_id: str
