@@ -1,7 +1,7 @@
+import { callApi } from './support/api';
 import { expect, test } from './support/fixtures';
 import { failRequests } from './support/network';
 import { getPurchaseButton, openPlans, selectOffer, setBillingMode } from './support/planSteps';
-import { callApi } from './support/api';
 import { createUser, endPeriod, setPlan } from './support/users';
 
 test.describe('Essential with 20 reports signed in the period', () => {

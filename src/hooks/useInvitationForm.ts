@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useErrorMessage } from './useErrorMessage';
 import { useInviteMember } from './useTeam';
@@ -23,6 +24,8 @@ export function useInvitationForm(onSent: () => void) {
         form.reset();
         showToast({ message: t('team.invite.done', { email }), tone: 'success' });
       },
+      // On a small phone, the seat prompt does not fit above the keyboard.
+      onError: (refusal) => isApiError(refusal, 'seat_limit_reached') && Keyboard.dismiss(),
     })
   );
 

@@ -3,13 +3,12 @@ import { useEffect } from 'react';
 
 import { useErrorToast } from './useErrorToast';
 import { usePurchaseContext } from './usePurchaseContext';
-import { useAccount } from '../contexts/AccountContext';
 import { useTranslation } from '../contexts/LanguageContext';
 import { useToast } from '../contexts/ToastContext';
 import {
   isTransactionRefused,
   recoverInterruptedPurchase,
-  submitPurchase,
+  resubmitPurchase,
 } from '../services/purchaseService';
 import { queryKeys } from '../services/queryKeys';
 
@@ -23,18 +22,12 @@ export function usePendingPurchasesQuery() {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const showError = useErrorToast();
-  const { account, ownWorkspace } = useAccount();
   const context = usePurchaseContext();
 
   async function submitPendingPurchases() {
     for (const purchase of await context.purchaseStore.listPurchases()) {
-      // A buyer who no longer manages the workspace receives the purchase in their own.
-      const workspace =
-        account.workspaces.find(
-          ({ id, role }) => id === purchase.workspaceId && role !== 'member'
-        ) ?? ownWorkspace;
       try {
-        await submitPurchase(context, { ...purchase, workspaceId: workspace.id });
+        await resubmitPurchase(context, purchase);
         showToast({ message: t('plans.purchaseConfirmed'), tone: 'success' });
       } catch (error) {
         if (isTransactionRefused(error)) showError(error);

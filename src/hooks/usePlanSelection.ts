@@ -9,6 +9,7 @@ import {
   type PlanSelection,
 } from '../utils/products';
 
+// Keeps the seat stepper on the first screenful for those who came for it.
 const TEAM_FIRST_PLANS = [...OFFERED_PLANS].reverse();
 
 export function usePlanSelection(isTeamRequested: boolean) {
@@ -21,7 +22,8 @@ export function usePlanSelection(isTeamRequested: boolean) {
 
   return {
     planQuery,
-    offeredPlans: isTeamRequested ? TEAM_FIRST_PLANS : OFFERED_PLANS,
+    offeredPlans:
+      isTeamRequested || planQuery.data?.plan === 'team' ? TEAM_FIRST_PLANS : OFFERED_PLANS,
     selection,
     setSelection,
     purchasableProduct: isCurrent ? undefined : selectedProduct,

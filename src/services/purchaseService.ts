@@ -1,5 +1,6 @@
 import { noop, type QueryClient } from '@tanstack/react-query';
 
+import { fetchAccount } from './accountService';
 import { getWorkspaceHeader, readData, type ApiClient } from './apiClient';
 import type { PendingPurchase, PendingPurchaseStore, PurchaseIntent } from './pendingPurchaseStore';
 import { queryKeys } from './queryKeys';
@@ -31,7 +32,7 @@ export function isTransactionRefused(error: unknown): boolean {
 }
 
 /** Records the purchase on the server. Its stored copy is kept after any error but a refusal. */
-export async function submitPurchase(
+async function submitPurchase(
   { apiClient, queryClient, purchaseStore }: PurchaseContext,
   purchase: PendingPurchase
 ): Promise<PlanStatus> {
@@ -78,6 +79,17 @@ export async function buyProduct(
     if (isTransactionRefused(error)) throw error;
     return 'pending';
   }
+}
+
+/** A buyer who no longer manages the purchase's workspace receives it in one that they do. */
+export async function resubmitPurchase(
+  context: PurchaseContext,
+  purchase: PendingPurchase
+): Promise<void> {
+  const { workspaces } = await fetchAccount(context.apiClient);
+  const managedIds = workspaces.filter(({ role }) => role !== 'member').map(({ id }) => id);
+  const workspaceId = managedIds.find((id) => id === purchase.workspaceId) ?? managedIds[0];
+  await submitPurchase(context, { ...purchase, workspaceId });
 }
 
 export async function restorePurchases(

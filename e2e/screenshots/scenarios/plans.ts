@@ -59,7 +59,6 @@ export const scenarios: Scenario[] = [
       await openPlans(app, user);
       await app.getButton('plans.seats.add').click();
       await expect(getPurchaseButton(page)).toBeVisible();
-      await app.scrollToEnd();
     },
   },
   ...MODE_OUTCOMES.map<Scenario>(([mode, outcome]) => ({

@@ -4,14 +4,13 @@ import { OfferCard } from './OfferCard';
 import { SeatStepper } from './SeatStepper';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useIsStoreBusy } from '../../hooks/usePurchases';
-import type { Plan } from '../../types/api';
 import type { BillingProduct } from '../../types/billing';
 import { findProduct, type OfferedPlan, type PlanSelection } from '../../utils/products';
 
 interface OfferListProps {
   plans: readonly OfferedPlan[];
   products: BillingProduct[];
-  currentPlan: Plan;
+  currentProductId: string | null;
   selection: PlanSelection;
   onSelectionChange: (selection: PlanSelection) => void;
 }
@@ -19,7 +18,7 @@ interface OfferListProps {
 export function OfferList({
   plans,
   products,
-  currentPlan,
+  currentProductId,
   selection,
   onSelectionChange,
 }: OfferListProps) {
@@ -36,7 +35,7 @@ export function OfferList({
         key={plan}
         plan={plan}
         displayPrice={product.displayPrice}
-        isCurrent={plan === currentPlan && plan !== 'single'}
+        isCurrent={product.productId === currentProductId}
         isSelected={isSelected}
         disabled={isStoreBusy}
         onSelect={() => onSelectionChange({ ...selection, plan })}>

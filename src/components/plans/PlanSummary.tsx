@@ -16,16 +16,16 @@ interface PlanSummaryProps {
 export function PlanSummary({ planStatus }: PlanSummaryProps) {
   const { t, language } = useTranslation();
   const { isManager } = useAccount();
-  const reservedCreditCount = useCreditBalance()?.reservedCreditCount ?? 0;
-  const { heldCreditCount, periodUsedCount } = getPlanUsage(planStatus, reservedCreditCount);
+  const reservedCount = useCreditBalance()?.reservedCreditCount ?? 0;
+  const { heldCreditCount, periodUsedCount } = getPlanUsage(planStatus, reservedCount);
   const { plan, hasSeat, isUnlimited, periodEnd, willRenew } = planStatus;
   const allowance = hasSeat ? planStatus.periodAllowance : null;
   const tags = [
-    ...(isUnlimited ? [t('plans.summary.unlimited')] : []),
-    ...(hasSeat && heldCreditCount > 0
-      ? [t('plans.summary.extraCredits', { count: heldCreditCount })]
-      : []),
-  ];
+    plan === 'team' && t('plans.seats.count', { count: planStatus.seatLimit }),
+    plan === 'pro' && isUnlimited && t('plans.summary.unlimited'),
+    hasSeat && heldCreditCount > 0 && t('plans.summary.extraCredits', { count: heldCreditCount }),
+    !isUnlimited && reservedCount > 0 && t('plans.summary.reserved', { count: reservedCount }),
+  ].filter((tag) => tag !== false);
 
   function describeUsage(): string {
     if (allowance) return t('plans.summary.used', { count: periodUsedCount, allowance });

@@ -1,9 +1,9 @@
 import { MAX_TEAM_SEAT_COUNT } from '../../constants/limits';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useProducts } from '../../hooks/usePurchases';
+import type { TeamResponse } from '../../types/api';
 import { findProduct } from '../../utils/products';
 import { countUsedSeats } from '../../utils/team';
-import type { TeamResponse } from '../../types/api';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { PurchaseButton } from '../plans/PurchaseButton';

@@ -22,7 +22,7 @@ export function SentInvitationRow({ invitation, onChangeRequest }: SentInvitatio
     <View className="flex-row items-center gap-3 py-3">
       <IconCircle icon="mail-outline" tone="warning" size={44} />
       <View className="flex-1 gap-1.5">
-        <Text weight="bold" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {email}
         </Text>
         <View className="flex-row flex-wrap items-center gap-1.5">

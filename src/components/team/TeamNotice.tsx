@@ -1,12 +1,14 @@
 import { useTranslation } from '../../contexts/LanguageContext';
 import type { TeamResponse } from '../../types/api';
 import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
 
 interface TeamNoticeProps {
   team: TeamResponse;
+  onOpenPlans: () => void;
 }
 
-export function TeamNotice({ team }: TeamNoticeProps) {
+export function TeamNotice({ team, onOpenPlans }: TeamNoticeProps) {
   const { t } = useTranslation();
   const unseatedCount = team.members.filter(({ hasSeat }) => !hasSeat).length;
   const cause = team.hasTeamPlan ? 'unseated' : 'lapsed';
@@ -17,7 +19,10 @@ export function TeamNotice({ team }: TeamNoticeProps) {
       tone="warning"
       icon="alert-circle-outline"
       title={t(`team.notices.${cause}.title`, { count: unseatedCount })}
-      message={t(`team.notices.${cause}.message`)}
-    />
+      message={t(`team.notices.${cause}.message`)}>
+      {team.hasTeamPlan && (
+        <Button size="small" label={t('plans.seats.add')} onPress={onOpenPlans} />
+      )}
+    </Banner>
   );
 }

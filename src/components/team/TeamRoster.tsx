@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { MemberRow } from './MemberRow';
 import { SentInvitationRow } from './SentInvitationRow';
 import { TeamChangeSheet } from './TeamChangeSheet';
-import { TeamNotice } from './TeamNotice';
 import { useTranslation } from '../../contexts/LanguageContext';
 import type { TeamChange } from '../../hooks/useTeam';
 import type { TeamResponse } from '../../types/api';
@@ -25,7 +24,6 @@ export function TeamRoster({ team }: TeamRosterProps) {
 
   return (
     <>
-      <TeamNotice team={team} />
       <Section title={t('team.members')}>
         <ListCard>
           {team.members.map((member) => (

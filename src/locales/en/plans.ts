@@ -16,6 +16,7 @@ export const plans = {
     credits: { one: '1 report credit left', other: '%{count} report credits left' },
     noCredit: 'No report credit left',
     extraCredits: { one: '+1 credit', other: '+%{count} credits' },
+    reserved: { one: '1 unsent report counted', other: '%{count} unsent reports counted' },
     renews: 'Renews %{date}',
     ends: 'Ends %{date}',
   },
@@ -69,7 +70,7 @@ export const plans = {
     },
     expired: {
       title: '%{plan} ended on %{date}',
-      message: 'Your reports and remaining credits are still yours.',
+      message: 'You keep your reports and any credits.',
     },
     pending: {
       title: 'Confirming your purchase',

@@ -15,7 +15,7 @@ export const team: Translations['team'] = {
   },
   upsell: {
     title: 'Travaillez en équipe',
-    message: 'Des états des lieux illimités dès 5 personnes, avec un seul abonnement.',
+    message: 'Des états des lieux illimités dès 5 personnes, avec un seul abonnement.',
     accounts: { title: 'Un compte pour chacun', message: 'Chaque document nomme son auteur.' },
     reports: { title: 'Un seul historique', message: 'Chaque membre ne voit que le sien.' },
     clients: { title: 'Un fichier clients, un logo', message: 'Partagés par toute l’équipe.' },

@@ -10,6 +10,7 @@ import { PlanNotice } from '../../components/plans/PlanNotice';
 import { PlanSummary } from '../../components/plans/PlanSummary';
 import { ProductsBoundary } from '../../components/plans/ProductsBoundary';
 import { PurchaseFooter } from '../../components/plans/PurchaseFooter';
+import { SummarySkeleton } from '../../components/plans/SummarySkeleton';
 import { useAccount } from '../../contexts/AccountContext';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -26,6 +27,8 @@ export function PlansScreen({ navigation, route }: ScreenProps<'Plans'>) {
     reason === 'team_plan_required'
   );
   const returnToCaller = reason && navigation.goBack;
+  // Without a caller to return to, the purchased plan stays selected instead of the next one up.
+  const finishPurchase = returnToCaller ?? (() => setSelection(selection));
 
   function renderContent(planStatus: PlanStatus) {
     if (!isManager) return <MemberPlanState hasSeat={planStatus.hasSeat} />;
@@ -37,7 +40,7 @@ export function PlansScreen({ navigation, route }: ScreenProps<'Plans'>) {
             <OfferList
               plans={offeredPlans}
               products={products}
-              currentPlan={planStatus.plan}
+              currentProductId={planStatus.productId}
               selection={selection}
               onSelectionChange={setSelection}
             />
@@ -53,6 +56,7 @@ export function PlansScreen({ navigation, route }: ScreenProps<'Plans'>) {
       header={
         <GradientHeader variant="compact" title={t('common.menu.Plans')} onBack={returnToCaller}>
           {planQuery.data && <PlanSummary planStatus={planQuery.data} />}
+          {planQuery.isPending && <SummarySkeleton />}
         </GradientHeader>
       }
       refreshControl={<PullToRefresh onRefresh={planQuery.refetch} />}
@@ -64,7 +68,7 @@ export function PlansScreen({ navigation, route }: ScreenProps<'Plans'>) {
             planStatus={planQuery.data}
             selection={selection}
             product={purchasableProduct}
-            onActivated={returnToCaller ?? (() => setSelection(selection))}
+            onActivated={finishPurchase}
           />
         )
       }>

@@ -4,6 +4,7 @@ import { TeamScreen } from './TeamScreen';
 import {
   buildAccount,
   buildWorkspace,
+  chooseSheetAction,
   createErrorResponse,
   renderScreen,
 } from '../../../test-support';
@@ -21,6 +22,11 @@ function renderTeam(team = buildTeam()) {
 
 async function pressButton(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function chooseMemberAction(label: string) {
+  await pressButton('Manage Inès Garcia');
+  await chooseSheetAction(label);
 }
 
 it('counts members and invitations against the seat limit', async () => {
@@ -78,8 +84,7 @@ it('cancels an invitation after confirmation', async () => {
 it('removes a member after confirmation', async () => {
   const { api } = await renderTeam();
   api.setRoutes({ 'DELETE /members/membership-2': null });
-  await pressButton('Manage Inès Garcia');
-  await pressButton(/Remove from the team/);
+  await chooseMemberAction('Remove from the team');
 
   await pressButton('Remove');
 
@@ -89,8 +94,7 @@ it('removes a member after confirmation', async () => {
 it('shows a failed removal in the sheet', async () => {
   const { api } = await renderTeam();
   api.setRoutes({ 'DELETE /members/{id}': createErrorResponse(500, 'internal_error') });
-  await pressButton('Manage Inès Garcia');
-  await pressButton(/Remove from the team/);
+  await chooseMemberAction('Remove from the team');
 
   await pressButton('Remove');
 
@@ -99,8 +103,7 @@ it('shows a failed removal in the sheet', async () => {
 
 it('returns to History after a transfer of management', async () => {
   const { api, getRouteNames } = await renderTeam();
-  await pressButton('Manage Inès Garcia');
-  await pressButton(/Make manager/);
+  await chooseMemberAction('Make manager');
   api.setRoutes({
     'POST /members/membership-2/transfer': null,
     'GET /account': buildAccount({

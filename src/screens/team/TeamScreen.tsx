@@ -9,6 +9,7 @@ import { QueryBoundary } from '../../components/common/QueryBoundary';
 import { Screen } from '../../components/common/Screen';
 import { InviteSheet } from '../../components/team/InviteSheet';
 import { SeatSummary } from '../../components/team/SeatSummary';
+import { TeamNotice } from '../../components/team/TeamNotice';
 import { TeamRoster } from '../../components/team/TeamRoster';
 import { TeamUpsell } from '../../components/team/TeamUpsell';
 import { useAccount } from '../../contexts/AccountContext';
@@ -17,10 +18,6 @@ import { useTeam } from '../../hooks/useTeam';
 import type { TeamResponse } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 import { countUsedSeats } from '../../utils/team';
-
-function renderTeam(team: TeamResponse) {
-  return team.hasTeamPlan || countUsedSeats(team) > 1 ? <TeamRoster team={team} /> : <TeamUpsell />;
-}
 
 export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
   const { t } = useTranslation();
@@ -37,6 +34,16 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>) {
   function openPlans() {
     setIsInviteVisible(false);
     navigation.navigate('Plans', { reason: 'team_plan_required' });
+  }
+
+  function renderTeam(loadedTeam: TeamResponse) {
+    if (!loadedTeam.hasTeamPlan && countUsedSeats(loadedTeam) === 1) return <TeamUpsell />;
+    return (
+      <>
+        <TeamNotice team={loadedTeam} onOpenPlans={openPlans} />
+        <TeamRoster team={loadedTeam} />
+      </>
+    );
   }
 
   const mainAction = team?.hasTeamPlan ? (
