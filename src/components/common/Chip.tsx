@@ -34,7 +34,7 @@ export function Chip({
       className="max-w-[280px] py-1 active:opacity-60">
       <View
         className={clsx(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
+          'min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
           isSelected ? 'border-primary bg-primary-tint' : 'border-border bg-surface'
         )}>
         {icon && <Icon name={icon} size={16} color={color} />}
