@@ -1,5 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import { getZoneRow, openSetup } from './support/captureSteps';
 import { getPhotoPath, pickFiles } from './support/files';

@@ -1,11 +1,18 @@
 import type { Translate } from '../locales';
-import type { ReportLink, ReportType } from '../types/api';
+import type { ReportDetail, ReportLink, ReportType } from '../types/api';
+import type { LocalReport } from '../types/localReport';
 
 export type EarlierStage = 'move_in' | 'handover';
 export type LaterStage = 'move_out' | 'return';
 
 interface ReportKind extends Pick<ReportLink, 'type' | 'direction'> {
-  linkedReport?: ReportLink | null;
+  linkedReportId: string | null;
+}
+
+export function toReportKind(report: LocalReport | ReportDetail): ReportKind {
+  const linkedReportId =
+    'linkedReportId' in report ? report.linkedReportId : (report.linkedReport?.id ?? null);
+  return { type: report.type, direction: report.direction, linkedReportId };
 }
 
 /** The roles of two linked reports. */
@@ -25,15 +32,15 @@ export function getStageLabels(type: ReportType, t: Translate): { earlier: strin
 }
 
 /** A move-out or a return ends the rental, so nothing follows it. */
-export function canHaveFollowUp({ direction, linkedReport }: ReportKind): boolean {
-  return direction !== 'move_out' && !linkedReport;
+export function canHaveFollowUp({ direction, linkedReportId }: ReportKind): boolean {
+  return direction !== 'move_out' && !linkedReportId;
 }
 
 /** "Vehicle", "Move-in", or "Return" for a linked vehicle or free report. */
 export function getReportKindLabel(
-  { type, direction, linkedReport }: ReportKind,
+  { type, direction, linkedReportId }: ReportKind,
   t: Translate
 ): string {
   if (direction) return t(`common.directions.${direction}`);
-  return t(linkedReport ? 'reports.stages.return' : `common.reportTypes.${type}`);
+  return t(linkedReportId ? 'reports.stages.return' : `common.reportTypes.${type}`);
 }

@@ -1,5 +1,5 @@
 import { countPhotos } from './reportPhotos';
-import { toReportLink } from './signing';
+import { toReportKind } from './reportStages';
 import { findLinkedZone, findRemovedZones, hasConditionDegraded } from './zoneComparison';
 import { isZoneInspected } from './zoneProgress';
 import type { DraftReport, LinkedZone, LocalZone } from '../types/localReport';
@@ -68,15 +68,12 @@ function compareFields({ reportFields, linkedReport }: DraftReport) {
 }
 
 export function summarizeDraft(draft: DraftReport) {
-  const { type, direction, subject, client, linkedReport, zones } = draft;
   return {
-    type,
-    direction,
-    subject,
-    clientName: client.name,
-    linkedReport: linkedReport && toReportLink(linkedReport),
+    ...toReportKind(draft),
+    subject: draft.subject,
+    clientName: draft.client.name,
     fields: compareFields(draft),
-    photoCount: countPhotos(zones),
+    photoCount: countPhotos(draft.zones),
   };
 }
 

@@ -3,7 +3,7 @@ import { ReportLinkRow } from './ReportLinkRow';
 import { useLocalReports } from '../../hooks/useLocalReports';
 import type { LockedReport } from '../../types/reportContent';
 import { hasItem } from '../../utils/arrays';
-import { canHaveFollowUp, getStages } from '../../utils/reportStages';
+import { canHaveFollowUp, getStages, toReportKind } from '../../utils/reportStages';
 import { isServerReport } from '../../utils/sendState';
 import { toReportLink } from '../../utils/signing';
 import { ListCard } from '../common/ListCard';
@@ -27,10 +27,11 @@ export function RelatedReportsCard({ report }: RelatedReportsCardProps) {
     ...queuedFollowUps,
   ];
   const stages = getStages(report.type);
+  const isFollowUpOffered = canHaveFollowUp(toReportKind(report));
   // The server refuses a link to a report that it does not have or that the author cannot see.
   const isRefused =
     report.failureReason === 'removed_from_team' || report.failureReason === 'rejected';
-  if (isRefused || !(report.linkedReport || canHaveFollowUp(report))) return null;
+  if (isRefused || !(report.linkedReport || isFollowUpOffered)) return null;
 
   return (
     <ListCard>
@@ -38,7 +39,7 @@ export function RelatedReportsCard({ report }: RelatedReportsCardProps) {
       {followUps.map((link) => (
         <ReportLinkRow key={link.id} link={link} stage={stages.later} />
       ))}
-      {canHaveFollowUp(report) && <FollowUpRow reportId={report.id} stage={stages.later} />}
+      {isFollowUpOffered && <FollowUpRow reportId={report.id} stage={stages.later} />}
     </ListCard>
   );
 }

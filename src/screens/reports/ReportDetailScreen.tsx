@@ -8,7 +8,7 @@ import { useTranslation } from '../../contexts/LanguageContext';
 import { useLocalReport } from '../../hooks/useLocalReports';
 import { useReportDetail } from '../../hooks/useReportDetail';
 import type { ScreenProps } from '../../types/navigation';
-import { getReportKindLabel } from '../../utils/reportStages';
+import { getReportKindLabel, toReportKind } from '../../utils/reportStages';
 
 export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>) {
   const { reportId } = route.params;
@@ -25,7 +25,9 @@ export function ReportDetailScreen({ route }: ScreenProps<'ReportDetail'>) {
       header={
         <ScreenHeader
           title={report?.subject ?? t('reports.title')}
-          subtitle={report && `${getReportKindLabel(report, t)} · ${report.client.name}`}
+          subtitle={
+            report && `${getReportKindLabel(toReportKind(report), t)} · ${report.client.name}`
+          }
         />
       }
       footer={report && <ReportActionBar report={report} />}>
