@@ -37,7 +37,7 @@ export const plans: Translations['plans'] = {
   seats: { count: '%{count} places', add: 'Ajouter une place', remove: 'Retirer une place' },
   actions: {
     buy: 'Acheter à l’unité · %{price}',
-    subscribe: 'Choisir %{plan} · %{price}/mois',
+    subscribe: '%{plan} pour %{price}/mois',
     switch: 'Passer à %{plan} · %{price}/mois',
     changeSeats: '%{count} places pour %{price}/mois',
     manage: 'Gérer l’abonnement',

@@ -29,7 +29,7 @@ export const team: Translations['team'] = {
     unseated: {
       title: { one: '1 membre n’a pas de place', other: '%{count} membres n’ont pas de place' },
       message:
-        'Ajoutez des places ou retirez quelqu’un. D’ici là, les crédits de l’équipe servent.',
+        'Ajoutez des places ou retirez quelqu’un. Sans place, on signe avec les crédits de l’équipe.',
     },
   },
   invite: {
