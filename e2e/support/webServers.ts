@@ -40,7 +40,7 @@ export const WEB_SERVERS: PlaywrightTestConfig['webServer'] = [
     name: 'app',
     cwd: PROJECT_ROOT,
     timeout: 600_000,
-    command: `npx expo export --platform web dev && npx expo serve dev --port ${APP_PORT}`,
+    command: `npx expo export --platform web dev && npx expo serve dev/dist --port ${APP_PORT}`,
     url: APP_URL,
   },
 ];
