@@ -1,11 +1,14 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useLogoLink } from '../../hooks/useWorkspaceSettings';
 import { GradientFill } from '../common/GradientFill';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
+
+const LOGO_HEIGHT = 56;
 
 interface LogoImageProps {
   logoKey: string;
@@ -14,6 +17,7 @@ interface LogoImageProps {
 function LogoImage({ logoKey }: LogoImageProps) {
   const { t } = useTranslation();
   const { data: link } = useLogoLink(logoKey);
+  const [aspectRatio, setAspectRatio] = useState(1);
   if (!link) return <LogoPlaceholder />;
 
   return (
@@ -22,14 +26,15 @@ function LogoImage({ logoKey }: LogoImageProps) {
       accessible
       accessibilityLabel={t('settings.company.logo')}
       contentFit="contain"
-      style={StyleSheet.absoluteFill}
+      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      style={{ height: LOGO_HEIGHT, width: LOGO_HEIGHT * aspectRatio, maxWidth: '40%' }}
     />
   );
 }
 
 function LogoPlaceholder() {
   return (
-    <View className="flex-1 items-center justify-center rounded-input border border-dashed border-input-border">
+    <View className="h-14 w-14 items-center justify-center rounded-input border border-dashed border-input-border">
       <Icon name="image-outline" color="inkMuted" />
     </View>
   );
@@ -49,9 +54,7 @@ export function LetterheadPreview({ name, address, logoKey }: LetterheadPreviewP
     <View className="overflow-hidden rounded-card border border-border bg-primary-tint px-4 pt-4">
       <View className="gap-3.5 rounded-t-lg bg-white p-4">
         <View className="flex-row items-center gap-3">
-          <View className="h-14 w-14">
-            {logoKey ? <LogoImage logoKey={logoKey} /> : <LogoPlaceholder />}
-          </View>
+          {logoKey ? <LogoImage logoKey={logoKey} /> : <LogoPlaceholder />}
           <View className="flex-1">
             <Text variant="subheading" color={name ? 'ink' : 'inkMuted'} numberOfLines={2}>
               {name || t('settings.company.namePlaceholder')}
