@@ -48,14 +48,15 @@ async function recordRequest(request: Request): Promise<RecordedRequest> {
   return { method, path: pathname, query: Object.fromEntries(searchParams), headers, body };
 }
 
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  return new Promise((_resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new TypeError('fetch failed')));
-  });
-}
-
 /** Answers the real API client's requests from a route table. An unknown route is a 404. */
 export class FakeApi {
+  private static readonly failureCallbacks: (() => void)[] = [];
+
+  /** Fails each request in flight, whose timeout would otherwise outlive its test. */
+  static dropConnections(): void {
+    FakeApi.failureCallbacks.splice(0).forEach((failRequest) => failRequest());
+  }
+
   isOffline = false;
   /** The requests that reached the API, in order. */
   readonly requests: RecordedRequest[] = [];
@@ -80,7 +81,12 @@ export class FakeApi {
 
   readonly fetch: Fetch = async (request, { signal }) => {
     if (this.isOffline || signal.aborted) throw new TypeError('fetch failed');
-    return Promise.race([this.handleRequest(request), rejectOnAbort(signal)]);
+    return new Promise((resolve, reject) => {
+      const failRequest = () => reject(new TypeError('fetch failed'));
+      signal.addEventListener('abort', failRequest);
+      FakeApi.failureCallbacks.push(failRequest);
+      this.handleRequest(request).then(resolve, reject);
+    });
   };
 
   private async handleRequest(request: Request): Promise<Response> {

@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
 
+import { createInstantStackNavigator } from './instantStackNavigator';
 import { renderWithProviders, type RenderOptions } from './renderWithProviders';
 import type { RootStackParamList, ScreenProps } from '../src/types/navigation';
 
@@ -39,9 +39,9 @@ const BLANK_SCREENS: Record<RouteName, ComponentType> = {
   DeleteAccount: BlankScreen,
 };
 
-const Stack = createStackNavigator();
+const Stack = createInstantStackNavigator();
 
-/** Renders one screen in a real stack, on top of History. Each other route is a blank screen. */
+/** Renders one screen in a stack, on top of History. Each other route is a blank screen. */
 export async function renderScreen<Name extends RouteName>(
   name: Name,
   Screen: ComponentType<ScreenProps<Name>>,
@@ -52,7 +52,7 @@ export async function renderScreen<Name extends RouteName>(
 
   const rendered = await renderWithProviders(
     <NavigationContainer ref={navigationRef} initialState={{ routes }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+      <Stack.Navigator>
         {Object.entries({ ...BLANK_SCREENS, [name]: Screen }).map(([routeName, component]) => (
           <Stack.Screen key={routeName} name={routeName} component={component} />
         ))}

@@ -1,14 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { FakeApi } from './fakeApi';
 import { FakeWebSocket } from './fakeWebSocket';
 
 setUpTests();
 // A screen's first render loads its modules, which exceeds the default of 1 s on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
+// By default a query notifies its components on a timer, which fires outside `act`.
+notifyManager.setScheduler((notify) => Promise.resolve().then(notify));
+// A mutation that a test leaves pending reschedules its garbage collection forever.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
@@ -30,4 +41,9 @@ beforeEach(async () => {
   FakeWebSocket.instances = [];
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
+});
+
+afterEach(async () => {
+  await cleanup();
+  FakeApi.dropConnections();
 });
