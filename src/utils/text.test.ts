@@ -18,6 +18,9 @@ describe('matchesSearch', () => {
     ['coeur', 'Sacré-Cœur'],
     ['lukasz', 'Łukasz'],
     ["l'eglise", 'rue de l’Église'],
+    ['gh482kl', 'GH-482-KL'],
+    ['gh 482', 'GH-482-KL'],
+    ['GH-482', 'GH-482-KL'],
     ['', 'Léa Moreau'],
   ])('finds %p in %p', (searchText, value) => {
     expect(matchesSearch(searchText, [null, value])).toBe(true);

@@ -2,7 +2,7 @@
 const INVALID_CHARACTERS = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF]/gu;
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 
-// NFD does not decompose these characters, but the server's search equates them.
+// NFKD does not decompose these characters, but the server's search equates them.
 const CHARACTER_EQUIVALENTS: Record<string, string> = {
   æ: 'ae',
   œ: 'oe',
@@ -10,6 +10,7 @@ const CHARACTER_EQUIVALENTS: Record<string, string> = {
   ø: 'o',
   ł: 'l',
   đ: 'd',
+  ı: 'i',
   ς: 'σ',
   '’': "'",
 };
@@ -33,8 +34,8 @@ export function isBlank(text: string): boolean {
 
 function normalizeSearchText(text: string): string {
   return text
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
     .replace(COMBINING_ACCENTS, '')
     .replace(/[^ -~]/g, (character) => CHARACTER_EQUIVALENTS[character] ?? character);
 }
@@ -42,8 +43,9 @@ function normalizeSearchText(text: string): string {
 /** Whether each word of `searchText` occurs in one of `values`, ignoring case and accents. */
 export function matchesSearch(searchText: string, values: (string | null)[]): boolean {
   if (isBlank(searchText)) return true;
-  const text = normalizeSearchText(values.join(' '));
+  // People type plate numbers with or without their hyphens.
+  const text = normalizeSearchText(values.join(' ')).replaceAll('-', '');
   return normalizeSearchText(searchText)
-    .split(/\s+/)
+    .split(/[\s-]+/)
     .every((word) => text.includes(word));
 }
