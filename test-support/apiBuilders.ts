@@ -33,6 +33,7 @@ const REPORT_HEADER = {
   authorId: USER_ID,
   authorName: 'Marc Petit',
   signedAt: SIGNED_AT,
+  linkedReportId: null,
 } as const;
 
 export function buildWorkspace(overrides: Partial<WorkspaceSummary> = {}): WorkspaceSummary {
@@ -147,7 +148,6 @@ export function buildReportDetail(overrides: Partial<ReportDetail> = {}): Report
     pdfSha256: '0'.repeat(64),
     pageCount: 2,
     previewPages: [buildMediaLink(), buildMediaLink()],
-    linkedReportId: null,
     linkedReport: null,
     followUpReports: [],
     zones: [buildZoneDetail()],

@@ -48,6 +48,10 @@ export class FakeReportServer {
       const isIdentical = JSON.stringify(storedSubmission) === JSON.stringify(submission);
       return isIdentical ? null : createErrorResponse(409, 'report_locked');
     }
+    const { linkedReportId } = submission;
+    if (linkedReportId && !this.submissions.has(linkedReportId)) {
+      return createErrorResponse(404, 'not_found', { reportId: linkedReportId });
+    }
     const photoIds = submission.zones
       .flatMap((zone) => zone.photos ?? [])
       .map((photo) => photo.id)

@@ -30,6 +30,7 @@ function toReportSummary(report: ReportDetail): ReportSummary {
     authorId: report.authorId,
     authorName: report.authorName,
     signedAt: report.signedAt,
+    linkedReportId: report.linkedReportId,
     hasBouncedDelivery: false,
     thumbnail: report.zones.flatMap((zone) => zone.photos).at(0)?.thumbnail ?? null,
   };

@@ -2,7 +2,7 @@ import type { ApiClient } from './apiClient';
 import { checkHealth } from './healthService';
 import type { LocalReportStore } from './localReportStore';
 import { uploadPhoto } from './mediaService';
-import { sendReport, submitReport } from './reportService';
+import { sendSignedReport } from './reportSending';
 import { RetryScheduler } from './retryScheduler';
 import { HEALTH_CHECK_INTERVAL_MS } from '../constants/limits';
 import type { PhotoFileStore } from '../types/appServices';
@@ -142,13 +142,7 @@ export class UploadQueue {
         localReportStore.updateUploadedPhotoIds(step.report.id, (ids) => [...ids, step.photo.id]);
         return;
       case 'send':
-        await submitReport(apiClient, step.report, signal);
-        await sendReport(
-          apiClient,
-          step.report,
-          { idempotencyKey: step.report.idempotencyKey },
-          signal
-        );
+        await sendSignedReport({ apiClient, localReportStore }, step.report, signal);
         this.sentReportIds.add(step.report.id);
         return;
       case 'deleteLocalCopy':

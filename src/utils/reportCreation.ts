@@ -63,28 +63,31 @@ export function createLinkedDraft(
   };
 }
 
+export function removeLink(report: SignedReport): SignedReport {
+  const zones = report.zones.map((zone) => ({ ...zone, linkedZoneId: null }));
+  return { ...report, linkedReport: null, zones };
+}
+
 /** Returns a queued copy with the same content and files, new ids and no linked report. */
 export function copyToWorkspace(
   report: SignedReport,
   workspaceId: string,
   createId: IdGenerator
 ): SignedReport {
-  return {
+  return removeLink({
     ...report,
     id: createId(),
     workspaceId,
     idempotencyKey: createId(),
     client: { ...report.client, id: createId() },
-    linkedReport: null,
     zones: report.zones.map((zone) => ({
       ...zone,
       id: createId(),
-      linkedZoneId: null,
       photos: zone.photos.map((photo) => ({ ...photo, id: createId() })),
     })),
     uploadedPhotoIds: [],
     status: 'sending',
     failureReason: null,
     attemptCounts: {},
-  };
+  });
 }
