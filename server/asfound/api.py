@@ -7,6 +7,7 @@ from asfound.accounts.session_router import router as session_router
 from asfound.auth.router import router as auth_router
 from asfound.billing.router import router as billing_router
 from asfound.body_limit import BodyLimitMiddleware
+from asfound.cache_control import NoStoreMiddleware
 from asfound.clients.router import router as clients_router
 from asfound.database import MAX_REQUEST_SESSIONS
 from asfound.deliveries.router import router as deliveries_router
@@ -49,6 +50,7 @@ def create_base_app() -> FastAPI:
         separate_input_output_schemas=False,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     add_error_handlers(app)
     app.add_api_route("/health", check_health, status_code=204, tags=["health"])
     for router in ROUTERS:
