@@ -26,7 +26,8 @@ function isLanguage(code: string | null): code is Language {
 
 /** Returns the stored choice, or else the first supported language of the device. */
 export async function loadLanguage(): Promise<Language> {
-  const storedCode = await AsyncStorage.getItem(STORAGE_KEY);
+  // The splash screen waits for this function, so a failed read must not reject.
+  const storedCode = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
   const deviceCodes = getLocales().map((locale) => locale.languageCode);
   return [storedCode, ...deviceCodes].find(isLanguage) ?? 'en';
 }

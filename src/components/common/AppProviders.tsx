@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -26,7 +27,8 @@ export function AppProviders({ services, initialLanguage, children }: AppProvide
         <KeyboardProvider>
           <ThemeProvider>
             <LanguageProvider initialLanguage={initialLanguage}>
-              <ErrorBoundary FallbackComponent={CrashFallback}>
+              {/* After an error at launch, the splash screen would cover the fallback. */}
+              <ErrorBoundary FallbackComponent={CrashFallback} onError={() => SplashScreen.hide()}>
                 <ToastProvider>
                   <DataProviders services={services}>
                     <DrawerProvider>{children}</DrawerProvider>
