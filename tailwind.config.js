@@ -27,9 +27,10 @@ module.exports = {
       ...mapColors(THEME_COLORS.light, (name) => [name, `var(--color-${name})`]),
     },
     fontFamily: FONT_FAMILIES,
+    // A phone clips the accent of Nunito's "É" when the line height is below 1.31 times the size.
     fontSize: {
-      title: ['28px', '34px'],
-      heading: ['20px', '26px'],
+      title: ['28px', '37px'],
+      heading: ['20px', '27px'],
       subheading: ['17px', '23px'],
       body: ['16px', '22px'],
       input: '16px',
