@@ -1,4 +1,5 @@
 import { createContext, useMemo, useState, type PropsWithChildren } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -15,7 +16,10 @@ export function DrawerProvider({ children }: PropsWithChildren) {
   const drawer = useMemo<Drawer>(
     () => ({
       isDrawerOpen,
-      openDrawer: () => setIsDrawerOpen(true),
+      openDrawer: () => {
+        Keyboard.dismiss();
+        setIsDrawerOpen(true);
+      },
       closeDrawer: () => setIsDrawerOpen(false),
     }),
     [isDrawerOpen]

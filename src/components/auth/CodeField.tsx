@@ -36,13 +36,13 @@ export function CodeField({ code, hasError, onCodeChange }: CodeFieldProps) {
       </View>
       <TextInput
         autoFocus
-        caretHidden
         aria-label={t('auth.code.label')}
         inputMode="numeric"
         autoComplete="one-time-code"
         value={code}
         onChangeText={(text) => onCodeChange(parseSignInCode(text))}
-        // iOS delivers no touch to a view whose opacity is below 0.01.
+        // iOS delivers no touch to a view whose opacity is below 0.01. The opacity also hides the
+        // caret, because `caretHidden` disables Android's Paste menu.
         className="absolute h-full w-full text-transparent opacity-[0.02] outline-none"
       />
     </View>

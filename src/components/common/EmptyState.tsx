@@ -1,5 +1,7 @@
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Text } from './Text';
 
@@ -11,8 +13,15 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** `children` are the actions below the message. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  // During a search, the keyboard would cover a centered message.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
   return (
-    <View className="grow items-center justify-center px-2 py-6">
+    <View
+      className={clsx(
+        'grow items-center px-2 py-6',
+        isKeyboardVisible ? 'justify-start' : 'justify-center'
+      )}>
       {illustration}
       <Text role="heading" variant="heading" className="mt-5 text-center">
         {title}

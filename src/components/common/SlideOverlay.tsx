@@ -21,7 +21,10 @@ interface SlideOverlayProps extends PropsWithChildren {
   onClosed?: () => void;
 }
 
-/** A modal whose content slides in from `edge`. Android's back button calls `onClose`. */
+/**
+ * A modal whose content slides in from `edge`. Android's back button calls `onClose`.
+ * iOS refocuses the screen's input when a modal closes, so dismiss the keyboard before opening one.
+ */
 export function SlideOverlay({
   isVisible,
   edge,

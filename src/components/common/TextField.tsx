@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useState, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { IconButton } from './IconButton';
@@ -7,6 +7,7 @@ import { InlineError } from './InlineError';
 import { Text } from './Text';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAutoFocus } from '../../hooks/useAutoFocus';
 import { countCodePoints, limitText } from '../../utils/text';
 
 const COUNTER_THRESHOLD_FRACTION = 0.9;
@@ -34,6 +35,8 @@ export function TextField({
   errorMessage,
   maxCodePoints = Infinity,
   secureTextEntry = false,
+  autoFocus = false,
+  ref,
   onChangeText,
   onBlur,
   className,
@@ -43,6 +46,9 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+  const hasNativeAutoFocus = useAutoFocus(inputRef, autoFocus);
   const codePointCount = countCodePoints(inputProps.value ?? '');
   const validBorderClass = isFocused ? 'border-primary' : 'border-input-border';
 
@@ -59,6 +65,8 @@ export function TextField({
           errorMessage ? 'border-danger' : validBorderClass
         )}>
         <TextInput
+          ref={inputRef}
+          autoFocus={hasNativeAutoFocus}
           aria-label={label}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}

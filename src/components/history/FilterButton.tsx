@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { FilterOptions } from './FilterOptions';
 import { useTranslation } from '../../contexts/LanguageContext';
@@ -22,13 +23,18 @@ export function FilterButton({ filters, onFiltersChange }: FilterButtonProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = () => setIsSheetVisible(false);
 
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
   return (
     <>
       <IconButton
         icon={filters.status || filters.authorId ? 'options' : 'options-outline'}
         color="primary"
         label={t('history.filters.title')}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
       <Sheet
         isVisible={isSheetVisible}
