@@ -12,6 +12,7 @@ from pydantic import (
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticUseDefault
 
 from asfound.errors import ErrorCode
 from asfound.limits import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH
@@ -39,6 +40,12 @@ class ErrorResponse(ApiModel):
     details: dict[str, object]
 
 
+def use_default_for_null(value: object) -> object:
+    if value is None:
+        raise PydanticUseDefault
+    return value
+
+
 def replace_lone_surrogates(value: object) -> object:
     """JSON can carry half of a surrogate pair, which UTF-8 cannot encode."""
     return LONE_SURROGATE_PATTERN.sub("\ufffd", value) if isinstance(value, str) else value
@@ -51,6 +58,8 @@ def normalize_email(email: str) -> str:
         raise ValueError("email must not contain an RFC 2047 encoded word")
     return validate_email(email.strip().lower(), check_deliverability=False).normalized
 
+
+NULL_AS_DEFAULT = BeforeValidator(use_default_for_null)
 
 TrimmedText = Annotated[
     str, StringConstraints(strip_whitespace=True), BeforeValidator(replace_lone_surrogates)

@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 
 from asfound.limits import MAX_PASSWORD_LENGTH
-from asfound.schemas import ApiModel, EmailAddress, Language
+from asfound.schemas import NULL_AS_DEFAULT, ApiModel, EmailAddress, Language
 
 MAX_TYPED_CODE_LENGTH = 32
 
@@ -14,7 +14,7 @@ def remove_whitespace(text: str) -> str:
 
 class CodeRequest(ApiModel):
     email: EmailAddress
-    language: Language = Language.EN
+    language: Annotated[Language, NULL_AS_DEFAULT] = Language.EN
 
 
 class CodeCredentials(ApiModel):

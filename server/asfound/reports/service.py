@@ -1,6 +1,7 @@
 from hashlib import sha256
 from uuid import UUID
 
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from asfound.clients.service import resolve_report_client
@@ -12,7 +13,7 @@ from asfound.models.user import User
 from asfound.reports.signing import check_signing_requirements
 from asfound.reports.snapshot import build_report
 from asfound.reports.submission_schemas import ReportSubmission
-from asfound.reports.visibility import get_visible_report
+from asfound.reports.visibility import ReportNotFoundError, get_visible_report
 from asfound.workspaces.service import lock_workspace
 
 
@@ -61,4 +62,9 @@ def store_report(
         upload_ids=upload_ids,
     )
     db_session.add(report)
+    try:
+        db_session.flush()
+    except IntegrityError as error:
+        # The workspace lock does not exclude a concurrent request from another workspace.
+        raise ReportNotFoundError(report_id) from error
     return report

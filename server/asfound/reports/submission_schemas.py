@@ -12,7 +12,15 @@ from pydantic import AfterValidator, AwareDatetime, Field, model_validator
 from asfound import limits
 from asfound.clients.schemas import Note, OptionalPhone
 from asfound.models.report_enums import CaptureSource, Condition, Direction, ReportType
-from asfound.schemas import ApiModel, Language, Name, RequiredText, TrimmedText, normalize_email
+from asfound.schemas import (
+    NULL_AS_DEFAULT,
+    ApiModel,
+    Language,
+    Name,
+    RequiredText,
+    TrimmedText,
+    normalize_email,
+)
 
 # The range that MySQL stores and that converts to every time zone.
 MIN_DEVICE_TIME = datetime(1001, 1, 1, tzinfo=UTC)
@@ -77,13 +85,15 @@ class PhotoSubmission(ApiModel):
     id: UUID
     taken_at: DeviceTime
     capture_source: CaptureSource
-    damage_markers: list[DamageMarker] = Field(default=[], max_length=limits.MAX_MARKERS_PER_PHOTO)
+    damage_markers: Annotated[
+        list[DamageMarker], Field(max_length=limits.MAX_MARKERS_PER_PHOTO), NULL_AS_DEFAULT
+    ] = Field(default=[])
 
 
 class ZoneSubmission(ApiModel):
     id: UUID
     name: Annotated[RequiredText, Field(max_length=limits.MAX_ZONE_NAME_LENGTH)]
-    note: Note = ""
+    note: Annotated[Note, NULL_AS_DEFAULT] = ""
     condition: Condition | None = None
     linked_zone_id: UUID | None = None
     photos: list[PhotoSubmission] = Field(max_length=limits.MAX_PHOTOS_PER_ZONE)
@@ -111,7 +121,9 @@ class ReportSubmission(ApiModel):
     author_name: Name
     signer_name: Annotated[TrimmedText, Field(max_length=limits.MAX_NAME_LENGTH)]
     general_comment: GeneralComment | None = None
-    report_fields: list[ReportField] = Field(default=[], max_length=limits.MAX_FIELDS_PER_REPORT)
+    report_fields: Annotated[
+        list[ReportField], Field(max_length=limits.MAX_FIELDS_PER_REPORT), NULL_AS_DEFAULT
+    ] = Field(default=[])
     created_at: DeviceTime
     signed_at: DeviceTime
     signature: Signature

@@ -1,15 +1,16 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from asfound.models.membership import Role
-from asfound.schemas import ApiModel, EmailAddress, Language
+from asfound.schemas import NULL_AS_DEFAULT, ApiModel, EmailAddress, Language
 
 
 class InvitationRequest(ApiModel):
     email: EmailAddress
-    language: Language = Language.EN
+    language: Annotated[Language, NULL_AS_DEFAULT] = Language.EN
 
 
 class SentInvitation(ApiModel):

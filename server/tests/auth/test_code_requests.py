@@ -34,6 +34,10 @@ def test_code_is_mailed_to_the_normalized_address(request_code, smtp_server):
     assert smtp_server.recipients == [EMAIL]
 
 
+def test_null_language_is_accepted(anonymous_http_client):
+    assert post_code_request(anonymous_http_client, language=None).status_code == 204
+
+
 def test_code_mail_uses_the_requested_language(
     anonymous_http_client, run_pending_tasks, smtp_server
 ):

@@ -126,6 +126,16 @@ def test_put_with_the_report_id_of_another_workspace_returns_404(http_client, ot
     assert get_error(put_report(http_client, build_submission(), report_id)) == (404, "not_found")
 
 
+def test_one_of_concurrent_workspaces_gets_a_report_id(create_account):
+    accounts = [create_account(f"user{index}@example.com") for index in range(6)]
+
+    responses = run_concurrently(
+        lambda account: put_report(account.http_client, build_submission(), REPORT_ID), accounts
+    )
+
+    assert sorted(response.status_code for response in responses) == [200] + [404] * 5
+
+
 def test_photos_missing_lists_the_ids_to_upload_and_stores_nothing(http_client):
     missing_photo = build_photo()
     zone = build_zone(photos=[create_uploaded_photo(http_client), missing_photo])
@@ -168,3 +178,32 @@ def test_signed_report_cannot_be_deleted(http_client):
     http_client.delete(f"/reports/{report_id}")
 
     assert list_report_ids(http_client) == [report_id]
+
+
+def test_null_optional_fields_are_the_same_content_as_absent_ones(http_client, photo_submission):
+    put_report(http_client, photo_submission, REPORT_ID)
+    [zone] = photo_submission["zones"]
+    photo_submission.update(
+        direction=None,
+        linkedReportId=None,
+        generalComment=None,
+        reportFields=None,
+        authorSignature=None,
+    )
+    photo_submission["client"]["phone"] = None
+    zone["linkedZoneId"] = None
+    zone["photos"][0]["damageMarkers"] = None
+
+    assert put_report(http_client, photo_submission, REPORT_ID).status_code == 200
+
+
+def test_null_note_is_stored_as_empty(http_client):
+    report_id = create_signed_report(http_client, zones=[build_zone(note=None), build_zone()])
+
+    assert get_report(http_client, report_id)["zones"][0]["note"] == ""
+
+
+def test_time_with_an_offset_is_returned_in_utc(http_client):
+    report_id = create_signed_report(http_client, signedAt="2027-01-09T09:41:07+01:00")
+
+    assert get_report(http_client, report_id)["signedAt"] == "2027-01-09T08:41:07Z"
