@@ -12,6 +12,7 @@ from asfound.billing.schemas import ExpiredPlan, PlanStatus
 from asfound.billing.seats import has_seat
 from asfound.models.credit import Credit, Plan
 from asfound.models.entitlement import Entitlement
+from asfound.models.report import Report
 from asfound.models.workspace import Workspace
 
 MAX_CHARGED_REPORT_IDS = 50
@@ -60,7 +61,7 @@ def get_plan_status(db_session: Session, *, workspace_id: UUID, user_id: UUID) -
         will_renew=period is not None and period.entitlement.will_renew,
         seat_limit=product.seat_count,
         expired_plan=None if period else _get_expired_plan(db_session, workspace_id),
-        charged_report_ids=_list_charged_report_ids(db_session, workspace_id),
+        charged_report_ids=_list_charged_report_ids(db_session, workspace_id, user_id),
     )
 
 
@@ -71,11 +72,20 @@ def _get_expired_plan(db_session: Session, workspace_id: UUID) -> ExpiredPlan | 
     return ExpiredPlan(plan=PRODUCTS_BY_ID[period.product_id].plan, expired_at=period.ends_at)
 
 
-def _list_charged_report_ids(db_session: Session, workspace_id: UUID) -> list[UUID]:
-    report_ids = db_session.scalars(
+def _list_charged_report_ids(
+    db_session: Session, workspace_id: UUID, author_id: UUID
+) -> list[UUID]:
+    latest_credits = (
         select(Credit.consumed_by_report_id)
         .where(Credit.workspace_id == workspace_id)
         .order_by(Credit.consumed_at.desc())
         .limit(MAX_CHARGED_REPORT_IDS)
+        .subquery()
     )
-    return [report_id for report_id in report_ids if report_id is not None]
+    return list(
+        db_session.scalars(
+            select(Report.id)
+            .join(latest_credits, latest_credits.c.consumed_by_report_id == Report.id)
+            .where(Report.author_id == author_id)
+        )
+    )

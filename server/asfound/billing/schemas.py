@@ -55,5 +55,5 @@ class PlanStatus(ApiModel):
         description="The last subscription, while no other has followed it."
     )
     charged_report_ids: list[UUID] = Field(
-        description="The latest charged reports, so that the app subtracts a queued report once."
+        description="The caller's latest charged reports, which the app no longer subtracts."
     )

@@ -10,12 +10,21 @@ from asfound.models.report import Report
 from asfound.models.workspace import Workspace
 
 
+def is_author_active(db_session: Session, report: Report) -> bool:
+    is_active = exists().where(
+        Membership.workspace_id == report.workspace_id,
+        Membership.user_id == report.author_id,
+        Membership.status == MembershipStatus.ACTIVE,
+    )
+    return db_session.execute(select(is_active)).scalar_one()
+
+
 def queue_all_recipients(
     db_session: Session, mailer: Mailer, report: Report, *, workspace: Workspace, client_email: str
 ) -> None:
     """Queue the author, the client and the current extra addresses, each address once."""
     kinds_by_email = {}
-    if _is_author_active(db_session, report):
+    if is_author_active(db_session, report):
         kinds_by_email[report.author_email] = DeliveryKind.AUTHOR
     kinds_by_email.setdefault(client_email, DeliveryKind.CLIENT)
     for email in workspace.extra_addresses:
@@ -31,7 +40,13 @@ def queue_all_recipients(
         _queue_delivery(mailer, report, email, kind)
 
 
-def replace_client_delivery(mailer: Mailer, report: Report, client_email: str) -> None:
+def replace_client_delivery(
+    mailer: Mailer, report: Report, *, workspace: Workspace, client_email: str
+) -> None:
+    """The replaced address stays a recipient if it is also an extra address."""
+    for delivery in report.deliveries:
+        if delivery.kind == DeliveryKind.CLIENT and delivery.email in workspace.extra_addresses:
+            delivery.kind = DeliveryKind.EXTRA
     report.deliveries = [
         delivery for delivery in report.deliveries if delivery.kind != DeliveryKind.CLIENT
     ]
@@ -45,12 +60,3 @@ def _queue_delivery(mailer: Mailer, report: Report, email: str, kind: DeliveryKi
         report.deliveries.append(delivery)
     delivery.state = DeliveryState.QUEUED
     delivery.message_id = mailer.create_message_id()
-
-
-def _is_author_active(db_session: Session, report: Report) -> bool:
-    is_active = exists().where(
-        Membership.workspace_id == report.workspace_id,
-        Membership.user_id == report.author_id,
-        Membership.status == MembershipStatus.ACTIVE,
-    )
-    return db_session.execute(select(is_active)).scalar_one()

@@ -8,7 +8,11 @@ from sqlalchemy.orm import Session
 from asfound.billing.credits import consume_credit
 from asfound.billing.errors import InsufficientCreditsError
 from asfound.clock import get_current_time
-from asfound.deliveries.recipients import queue_all_recipients, replace_client_delivery
+from asfound.deliveries.recipients import (
+    is_author_active,
+    queue_all_recipients,
+    replace_client_delivery,
+)
 from asfound.deliveries.schemas import SendReportRequest
 from asfound.deliveries.status import has_queued_delivery, mark_failed, mark_sending
 from asfound.errors import ApiError, ErrorCode
@@ -64,13 +68,15 @@ def queue_report(
         )
     )
     if _is_attempt_pending(report) and not correction:
+        # The pending attempt serves this request, so only the retry schedule restarts.
+        mark_sending(report)
         return
 
     is_resend = bool(report.deliveries)
     if is_resend:
         consume_rate_limit(db_session, RESENDS_PER_REPORT, subject=report.id)
     if is_resend and correction:
-        replace_client_delivery(mailer, report, correction)
+        replace_client_delivery(mailer, report, workspace=workspace, client_email=correction)
     # An unfinished send is resumed instead, so that nobody who has the report gets it again.
     elif not has_queued_delivery(report):
         queue_all_recipients(
@@ -82,11 +88,13 @@ def queue_report(
 def _charge_report(
     db_session: Session, workspace: Workspace, report: Report, sender_id: UUID
 ) -> None:
+    # An author who has left holds no seat, so the seat of the manager who sends applies.
+    active_author_id = report.author_id if is_author_active(db_session, report) else None
     try:
         consume_credit(
             db_session,
             workspace=workspace,
-            author_id=report.author_id or sender_id,
+            author_id=active_author_id or sender_id,
             report_id=report.id,
             signed_at=report.signed_at,
             received_at=report.received_at,

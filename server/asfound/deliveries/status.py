@@ -13,10 +13,12 @@ def has_queued_delivery(report: Report) -> bool:
 def mark_sending(report: Report) -> None:
     report.status = ReportStatus.SENDING
     report.failure_reason = None
-    # A worker that holds a claim schedules the next attempt itself.
     if report.claim_id is None:
         report.attempt_count = 0
         report.next_attempt_at = get_current_time()
+    else:
+        # The running attempt becomes the first one, and its worker schedules the second.
+        report.attempt_count = 1
 
 
 def mark_failed(report: Report, failure_reason: FailureReason) -> None:

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from asfound.clock import get_current_time
@@ -12,7 +12,8 @@ from asfound.media.keys import get_pdf_key, list_preview_keys
 from asfound.models.report import Report
 from asfound.pdf.previews import render_preview_pages
 
-PREVIEW_RETRY_DELAY = timedelta(minutes=3)
+MIN_PREVIEW_RETRY_DELAY = timedelta(minutes=3)
+MAX_PREVIEW_RETRY_DELAY = timedelta(days=1)
 
 
 def list_due_preview_ids(db_session: Session) -> list[UUID]:
@@ -23,12 +24,16 @@ def list_due_preview_ids(db_session: Session) -> list[UUID]:
 def claim_previews(db_session: Session, report_id: UUID) -> Report | None:
     """Return the report if its previews are due, and postpone them for other workers."""
     current_time = get_current_time()
-    result = db_session.connection().execute(
-        update(Report)
+    report = db_session.scalar(
+        select(Report)
         .where(Report.id == report_id, Report.previews_due_at <= current_time)
-        .values(previews_due_at=current_time + PREVIEW_RETRY_DELAY)
+        .with_for_update()
     )
-    return db_session.get_one(Report, report_id) if result.rowcount == 1 else None
+    if report is not None:
+        # A delay proportional to the report's age is an exponential backoff without a counter.
+        retry_delay = max((current_time - report.received_at) / 2, MIN_PREVIEW_RETRY_DELAY)
+        report.previews_due_at = current_time + min(retry_delay, MAX_PREVIEW_RETRY_DELAY)
+    return report
 
 
 def store_previews(storage: Storage, report: Report) -> None:

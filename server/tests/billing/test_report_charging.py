@@ -11,6 +11,13 @@ def test_stored_report_consumes_no_credit_before_send(account):
     assert get_plan_status(account)["remainingCreditCount"] == 1
 
 
+def test_plan_status_lists_charged_report_ids(account):
+    create_signed_report(account.http_client)
+    report_id = create_sending_report(account.http_client)
+
+    assert get_plan_status(account)["chargedReportIds"] == [report_id]
+
+
 def test_refused_report_is_sent_after_purchase(account, app_store):
     create_sending_report(account.http_client)
     report_id = create_signed_report(account.http_client)

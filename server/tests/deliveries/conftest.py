@@ -4,7 +4,7 @@ import pytest
 
 from asfound.clock import get_current_time
 from asfound.deliveries.tasks import requeue_stalled_reports
-from tests.support.reports import create_sending_report
+from tests.support.reports import create_sending_report, send_report
 
 
 @pytest.fixture
@@ -16,6 +16,16 @@ def sending_report_id(http_client):
 def sent_report_id(sending_report_id, run_pending_tasks):
     run_pending_tasks()
     return sending_report_id
+
+
+@pytest.fixture
+def resend_report(http_client, sent_report_id, run_pending_tasks):
+    def resend_and_deliver(**overrides):
+        response = send_report(http_client, sent_report_id, **overrides)
+        run_pending_tasks()
+        return response
+
+    return resend_and_deliver
 
 
 @pytest.fixture

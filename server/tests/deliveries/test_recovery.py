@@ -170,3 +170,16 @@ def test_previews_are_rendered_after_their_worker_is_killed(
     run_recovery(minutes=3)
 
     assert get_report(http_client, sending_report_id)["previewPages"] != []
+
+
+def test_preview_retry_delay_grows_with_the_age_of_the_report(
+    http_client, sending_report_id, storage, task_queue, kill_worker_after, run_recovery
+):
+    task_queue.is_available = False
+    run_recovery(hours=2)
+    task_queue.is_available = True
+    kill_worker_after(storage, "put_file")
+
+    run_recovery(minutes=30)
+
+    assert get_report(http_client, sending_report_id)["previewPages"] == []

@@ -135,3 +135,29 @@ def test_resend_resumes_an_unfinished_send_at_once(
 
     assert smtp_server.recipients == [AUTHOR_EMAIL, CLIENT_EMAIL]
     assert get_outcome(http_client, deferred_report_id) == ("sent", None)
+
+
+@pytest.mark.parametrize("client_email", [None, "camille.laurent@example.com"])
+def test_resend_during_the_last_attempt_restarts_the_retry_schedule(
+    http_client,
+    deferred_report_id,
+    storage,
+    smtp_server,
+    run_retries,
+    run_recovery,
+    intercept_next_call,
+    client_email,
+):
+    run_retries(6)
+    smtp_server.data_reply = "451 Try again later"
+    intercept_next_call(
+        storage,
+        "get_file",
+        lambda: send_report(http_client, deferred_report_id, clientEmail=client_email),
+    )
+    run_recovery(hours=16)
+    smtp_server.reset_state()
+
+    run_recovery(seconds=5)
+
+    assert get_outcome(http_client, deferred_report_id) == ("sent", None)
