@@ -33,7 +33,7 @@ hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None)
 hypothesis_settings.load_profile("seeded")
 
 # The lowest cost that bcrypt accepts: the default one takes 0.2 s a hash.
-crypt_context.update(bcrypt_sha256__rounds=4)
+crypt_context.update(bcrypt_sha256__rounds=4, code__bcrypt_sha256__rounds=4)
 
 
 @pytest.fixture(scope="session")

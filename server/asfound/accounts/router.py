@@ -9,8 +9,9 @@ from asfound.accounts.schemas import (
     WorkspaceSummary,
 )
 from asfound.accounts.service import close_revoked_websockets
-from asfound.auth.dependencies import CurrentUser
+from asfound.auth.dependencies import BearerToken, CurrentUser
 from asfound.auth.passwords import set_password
+from asfound.auth.service import delete_other_auth_sessions
 from asfound.billing.plans import get_current_plan
 from asfound.dependencies import DbSession, Services
 from asfound.models.user import User
@@ -35,9 +36,19 @@ def update_account(
 
 
 @router.put("/account/password", status_code=204)
-def update_password(update: PasswordUpdate, user: CurrentUser, db_session: DbSession) -> None:
+def update_password(
+    update: PasswordUpdate,
+    user: CurrentUser,
+    token: BearerToken,
+    db_session: DbSession,
+    services: Services,
+) -> None:
+    """Replacing a password ends the user's other sessions, which may have been opened with it."""
+    if user.password_hash is not None:
+        delete_other_auth_sessions(db_session, user.id, current_token=token)
     set_password(user, update.password)
     db_session.commit()
+    close_revoked_websockets(services.event_publisher, list_user_memberships(db_session, user.id))
 
 
 @router.delete("/account", status_code=204)

@@ -7,7 +7,7 @@ from sqlalchemy import Update, delete, select, update
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
-from asfound.auth.hashing import hash_secret, verify_secret
+from asfound.auth.hashing import hash_code, verify_secret
 from asfound.clock import get_current_time
 from asfound.errors import ApiError, ErrorCode
 from asfound.limits import (
@@ -71,7 +71,7 @@ def find_unsent_code(db_session: Session, request_id: UUID) -> SignInCode | None
 def generate_code(db_session: Session, sign_in_code: SignInCode) -> str:
     """Return new random digits and store their hash."""
     code = str(secrets.randbelow(10**SIGN_IN_CODE_LENGTH)).zfill(SIGN_IN_CODE_LENGTH)
-    db_session.execute(_build_update(sign_in_code).values(code_hash=hash_secret(code)))
+    db_session.execute(_build_update(sign_in_code).values(code_hash=hash_code(code)))
     return code
 
 

@@ -4,12 +4,20 @@ from unicodedata import normalize
 
 from passlib.context import CryptContext
 
-# Plain bcrypt ignores every byte past the 72nd.
-crypt_context = CryptContext(schemes=["bcrypt_sha256"])
+crypt_context = CryptContext(
+    # Plain bcrypt ignores every byte past the 72nd.
+    schemes=["bcrypt_sha256"],
+    # A quarter of a password's cost: a sign-in hashes its code twice, and a code expires.
+    code__bcrypt_sha256__rounds=10,
+)
 
 
-def hash_secret(secret: str) -> str:
-    return crypt_context.hash(_normalize_secret(secret))
+def hash_secret(password: str) -> str:
+    return crypt_context.hash(_normalize_secret(password))
+
+
+def hash_code(code: str) -> str:
+    return crypt_context.hash(code, category="code")
 
 
 def verify_secret(secret: str, secret_hash: str | None) -> bool:

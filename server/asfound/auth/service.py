@@ -62,6 +62,14 @@ def delete_user_auth_sessions(db_session: Session, user_id: UUID) -> None:
     db_session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
 
 
+def delete_other_auth_sessions(db_session: Session, user_id: UUID, *, current_token: str) -> None:
+    db_session.execute(
+        delete(AuthSession).where(
+            AuthSession.user_id == user_id, AuthSession.token_hash != _hash_token(current_token)
+        )
+    )
+
+
 def delete_expired_auth_sessions(db_session: Session) -> None:
     cutoff_time = get_current_time() - SESSION_IDLE_TIMEOUT
     db_session.execute(delete(AuthSession).where(AuthSession.last_used_at <= cutoff_time))

@@ -8,7 +8,9 @@ from asfound.accounts.tasks import ACCOUNT_PURGE_DELAY, purge_deleted_accounts
 from asfound.auth.tasks import purge_expired_auth_records
 from asfound.clock import get_current_time
 from asfound.integrations.storage import StorageError
+from asfound.workspaces.service import create_workspace
 from dev.plans import grant_product
+from tests.support.accounts import create_http_client
 from tests.support.database import dump_rows
 from tests.support.reports import (
     build_client,
@@ -18,9 +20,11 @@ from tests.support.reports import (
     download_media,
     get_first_photo,
     get_report,
+    list_report_ids,
     put_logo,
     send_report,
 )
+from tests.teams.requests import get_member_path
 
 
 def create_account_data(account, db_session):
@@ -53,6 +57,29 @@ def test_purge_leaves_no_row_and_no_file(account, services, db_session, storage,
     run_purge_after_delay(services)
 
     assert (dump_rows(db_session), storage.list_keys()) == (set(), [])
+
+
+def test_purge_covers_every_owned_workspace(account, app, services, db_session, storage):
+    second_workspace = create_workspace(db_session, owner=account.user)
+    db_session.commit()
+    create_signed_report(account.http_client)
+    create_signed_report(create_http_client(app, account.token, second_workspace.id))
+    account.http_client.delete("/account")
+
+    run_purge_after_delay(services)
+
+    assert (dump_rows(db_session), storage.list_keys()) == (set(), [])
+
+
+def test_purge_of_a_former_owner_keeps_the_team(account, create_member, services):
+    member = create_member(account.workspace, "member@example.com")
+    report_id = create_signed_report(account.http_client)
+    account.http_client.post(f"{get_member_path(account, member)}/transfer")
+    account.http_client.delete("/account").raise_for_status()
+
+    run_purge_after_delay(services)
+
+    assert list_report_ids(member.http_client) == [report_id]
 
 
 def test_purge_keeps_the_data_of_other_accounts(

@@ -95,3 +95,28 @@ def test_code_signs_in_while_the_password_is_blocked(account, request_code, veri
     response = verify_credentials(email=account.user.email, code=request_code(account.user.email))
 
     assert response.status_code == 200
+
+
+def test_password_change_ends_the_session_of_another_phone(account, create_account):
+    second_session = create_account(account.user.email)
+    set_password(account, PASSWORD)
+
+    set_password(account, "another password")
+
+    assert second_session.http_client.get("/account").status_code == 401
+
+
+def test_password_change_keeps_the_current_session(account):
+    set_password(account, PASSWORD)
+
+    set_password(account, "another password")
+
+    assert account.http_client.get("/account").status_code == 200
+
+
+def test_first_password_keeps_the_session_of_another_phone(account, create_account):
+    second_session = create_account(account.user.email)
+
+    set_password(account, PASSWORD)
+
+    assert second_session.http_client.get("/account").status_code == 200
