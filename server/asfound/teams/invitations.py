@@ -11,7 +11,7 @@ from asfound.limits import INVITATION_LIFETIME, INVITATIONS_PER_WORKSPACE, MAX_N
 from asfound.models.credit import Plan
 from asfound.models.membership import Membership, MembershipStatus, Role
 from asfound.models.user import User
-from asfound.rate_limiting import consume_rate_limit
+from asfound.rate_limiting import consume_rate_limit, refund_rate_limit
 from asfound.schemas import Language
 from asfound.teams.access import lock_managed_workspace
 from asfound.teams.errors import AlreadyMemberError, SeatLimitError, TeamPlanRequiredError
@@ -84,6 +84,13 @@ def invite_member(
     )
     db_session.add(invitation)
     return invitation
+
+
+def revert_invitation(db_session: Session, invitation: Membership) -> None:
+    """Undo invite_member: free the seat, and refund the event of the rate limit."""
+    lock_workspace(db_session, invitation.workspace_id)
+    db_session.execute(DELETE_INVITATIONS.where(Membership.id == invitation.id))
+    refund_rate_limit(db_session, INVITATIONS_PER_WORKSPACE, subject=invitation.workspace_id)
 
 
 def cancel_invitation(db_session: Session, *, manager: Membership, invitation_id: UUID) -> None:

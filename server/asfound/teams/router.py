@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from asfound.auth.dependencies import CurrentUser
 from asfound.dependencies import DbSession, Services
+from asfound.errors import ServiceUnavailableError
 from asfound.integrations.task_queue import TaskName
 from asfound.teams import invitations, members
 from asfound.teams.schemas import (
@@ -34,8 +35,10 @@ def create_invitation(
         db_session, manager=manager, inviter=user, email=request.email, language=request.language
     )
     db_session.commit()
-    # The e-mail only announces the invitation: the invitee's app shows it even if this is lost.
-    services.task_queue.enqueue_task(TaskName.SEND_INVITATION, invitation_id=invitation.id)
+    if not services.task_queue.enqueue_task(TaskName.SEND_INVITATION, invitation_id=invitation.id):
+        invitations.revert_invitation(db_session, invitation)
+        db_session.commit()
+        raise ServiceUnavailableError("task queue is unavailable, so no invitation was sent")
     return members.build_sent_invitation(invitation)
 
 

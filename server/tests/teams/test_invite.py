@@ -42,6 +42,20 @@ def test_cancelled_invitation_sends_no_email(manager, run_pending_tasks, smtp_se
     assert smtp_server.messages == []
 
 
+def test_invite_returns_503_when_task_queue_is_down(manager, task_queue):
+    task_queue.is_available = False
+
+    assert get_error(send_invitation(manager, "lea@example.com")) == (503, "service_unavailable")
+
+
+def test_invite_can_be_repeated_after_task_queue_outage(manager, task_queue):
+    task_queue.is_available = False
+    send_invitation(manager, "lea@example.com")
+    task_queue.is_available = True
+
+    assert send_invitation(manager, "lea@example.com").status_code == 201
+
+
 def test_invite_returns_409_at_seat_limit(manager, create_members):
     create_members(4)
 
