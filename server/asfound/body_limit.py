@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -23,9 +23,11 @@ class BodyLimit:
 
 
 JSON_BODY_LIMIT = BodyLimit("MAX_JSON_BODY_BYTES", MAX_JSON_BODY_BYTES)
+PHOTO_FILE_LIMIT = BodyLimit("MAX_PHOTO_BYTES", MAX_PHOTO_BYTES)
+LOGO_FILE_LIMIT = BodyLimit("MAX_LOGO_BYTES", MAX_LOGO_BYTES)
 UPLOAD_LIMITS_BY_PATH = {
-    "/photos": BodyLimit("MAX_PHOTO_BYTES", MAX_PHOTO_BYTES, MULTIPART_OVERHEAD_BYTES),
-    "/workspace/logo": BodyLimit("MAX_LOGO_BYTES", MAX_LOGO_BYTES, MULTIPART_OVERHEAD_BYTES),
+    "/photos": replace(PHOTO_FILE_LIMIT, overhead_bytes=MULTIPART_OVERHEAD_BYTES),
+    "/workspace/logo": replace(LOGO_FILE_LIMIT, overhead_bytes=MULTIPART_OVERHEAD_BYTES),
 }
 
 

@@ -4,9 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Form, UploadFile
 
 from asfound.auth.dependencies import CurrentUser
-from asfound.body_limit import BodyLimit
+from asfound.body_limit import LOGO_FILE_LIMIT, PHOTO_FILE_LIMIT, BodyLimit
 from asfound.dependencies import DbSession, Services
-from asfound.limits import MAX_LOGO_BYTES, MAX_PHOTO_BYTES
 from asfound.media.keys import get_original_key
 from asfound.media.logos import replace_logo_key, store_logo
 from asfound.media.renditions import create_renditions
@@ -33,7 +32,7 @@ def upload_photo(
     """Store a JPEG and its renditions. A repeated `id` returns the first upload unchanged."""
     upload = find_upload(db_session, uploader_id=user.id, photo_id=photo_id)
     if upload is None:
-        jpeg_bytes = _read_file(file, BodyLimit("MAX_PHOTO_BYTES", MAX_PHOTO_BYTES))
+        jpeg_bytes = _read_file(file, PHOTO_FILE_LIMIT)
         photo = create_renditions(jpeg_bytes)
         pending_upload = add_pending_upload(db_session, photo_id, photo)
         db_session.commit()
@@ -47,7 +46,7 @@ def upload_photo(
 def upload_logo(
     file: UploadFile, membership: ManagerMembership, db_session: DbSession, services: Services
 ) -> LogoResponse:
-    image_bytes = _read_file(file, BodyLimit("MAX_LOGO_BYTES", MAX_LOGO_BYTES))
+    image_bytes = _read_file(file, LOGO_FILE_LIMIT)
     logo_key = store_logo(services.storage, image_bytes)
     unused_keys = replace_logo_key(db_session, membership.workspace_id, logo_key)
     db_session.commit()
