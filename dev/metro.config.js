@@ -8,6 +8,8 @@ const appRoot = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [appRoot];
 
+// Start Expo from this directory: NativeWind gives a phone no styles unless the working directory
+// is the project root.
 module.exports = withNativeWind(config, {
   input: path.join(appRoot, 'global.css'),
   configPath: path.join(appRoot, 'tailwind.config.js'),
