@@ -6,6 +6,7 @@ import { readAttachedPdf, waitForMail, waitForSignInCode } from './support/mail'
 import { goOffline } from './support/network';
 import { createSentReport, createSignedReport } from './support/reports';
 import { addExtraAddress, confirmAccountDeletion, openSettingsPage } from './support/settingsSteps';
+import { submitPassword } from './support/signInSteps';
 
 test('check 9: an uploaded logo appears on the first page of the PDF', async ({ app, user }) => {
   await openSettingsPage(app, user, 'company');
@@ -66,12 +67,9 @@ test('a new password signs the user in after sign-out', async ({ app, user }) =>
   await app.getButton('common.actions.save').click();
   await app.getRow('settings.signOut.action').click();
   await app.getSheetButton('settings.signOut.action').click();
+  await expect(app.getField('auth.welcome.email')).toBeVisible();
 
-  await app.getField('auth.welcome.email').fill(user.email);
-  await app.getButton('common.actions.continue').click();
-  await app.getButton('auth.usePassword').click();
-  await app.getField('auth.password.label').fill(password);
-  await app.getButton('auth.signIn').click();
+  await submitPassword(page, app, { email: user.email, password });
 
   await expect(app.getHeading('common.menu.History')).toBeVisible();
 });

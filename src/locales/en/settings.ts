@@ -22,6 +22,7 @@ export const settings = {
     isNotSet: 'Sign in without waiting for a code',
     setHeading: 'Set a password',
     explanation: 'If you ever forget it, sign in with a code and set a new one here.',
+    changeExplanation: 'Changing it signs you out on your other phones.',
     field: 'New password',
     hint: 'At least 8 characters.',
     tooShort: 'Use at least 8 characters.',

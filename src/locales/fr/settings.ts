@@ -25,6 +25,7 @@ export const settings: Translations['settings'] = {
     setHeading: 'Créer un mot de passe',
     explanation:
       'En cas d’oubli, connectez-vous avec un code reçu par e-mail, puis changez-le ici.',
+    changeExplanation: 'Ce changement déconnecte vos autres téléphones.',
     field: 'Nouveau mot de passe',
     hint: '8 caractères minimum.',
     tooShort: 'Saisissez au moins 8 caractères.',

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PasswordSettingsScreen } from './PasswordSettingsScreen';
-import { renderScreen } from '../../../test-support';
+import { buildAccount, renderScreen } from '../../../test-support';
 
 async function savePassword(password: string) {
   const routes = { 'PUT /account/password': null };
@@ -28,4 +28,12 @@ it.each([
   await savePassword(password);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('warns that replacing a password signs out other phones', async () => {
+  const account = buildAccount({ hasPassword: true });
+
+  await renderScreen('PasswordSettings', PasswordSettingsScreen, { account });
+
+  expect(screen.getByText(/signs you out on your other phones/)).toBeOnTheScreen();
 });

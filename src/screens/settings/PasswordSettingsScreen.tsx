@@ -25,7 +25,9 @@ export function PasswordSettingsScreen() {
       <SettingsIntro
         illustration={<IconCircle icon="key-outline" size={80} />}
         title={t(`settings.password.${account.hasPassword ? 'isSet' : 'setHeading'}`)}
-        message={t('settings.password.explanation')}
+        message={t(
+          `settings.password.${account.hasPassword ? 'changeExplanation' : 'explanation'}`
+        )}
       />
       <FormField
         control={form.control}
