@@ -5,8 +5,9 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from enum import IntEnum
 from io import BytesIO
+from threading import BoundedSemaphore
 
-from PIL import ExifTags, Image, ImageOps
+from PIL import ExifTags, Image
 
 from asfound.errors import ApiError, ErrorCode
 from asfound.limits import MAX_PHOTO_SIDE_PIXELS
@@ -26,9 +27,23 @@ MAX_RENDITION_BYTES = {
     RenditionSize.SMALL: 14_000,
 }
 JPEG_QUALITIES = (70, 60, 50, 40, 30, 20, 10, 5, 1)
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+UPRIGHT_ORIENTATION = 1
 # EXIF orientations that swap width and height.
 TRANSPOSED_ORIENTATIONS = (5, 6, 7, 8)
 LOGO_BOUNDS_PX = (640, 256)
+# A progressive JPEG of the largest size takes 100 MB to decode, at any scale.
+MAX_CONCURRENT_DECODES = 4
+
+decode_semaphore = BoundedSemaphore(MAX_CONCURRENT_DECODES)
 
 
 class InvalidImageError(ApiError):
@@ -61,11 +76,12 @@ def create_renditions(jpeg_bytes: bytes) -> PhotoRenditions:
     # Pillow's JPEG plugin also opens MPO, the multi-picture JPEG that phone cameras write.
     with _open_image(jpeg_bytes, formats=["JPEG"]) as original:
         width, height = original.size
-        if original.getexif().get(ExifTags.Base.Orientation) in TRANSPOSED_ORIENTATIONS:
+        orientation = _read_orientation(original)
+        if orientation in TRANSPOSED_ORIENTATIONS:
             width, height = height, width
         # draft() decodes at a reduced scale only if the size has the photo's aspect ratio.
         original.draft("RGB", _scale_to_long_edge(original.size, RenditionSize.LARGE))
-        image = ImageOps.exif_transpose(original).convert("RGB")
+        image = _apply_orientation(original, orientation).convert("RGB")
 
     image.info.clear()
     renditions = {}
@@ -78,7 +94,7 @@ def create_renditions(jpeg_bytes: bytes) -> PhotoRenditions:
 def normalize_logo(image_bytes: bytes) -> bytes:
     """Return a PNG or JPEG logo as an upright PNG within LOGO_BOUNDS_PX, transparency kept."""
     with _open_image(image_bytes, formats=["PNG", "JPEG"]) as original:
-        logo = ImageOps.exif_transpose(original)
+        logo = _apply_orientation(original, _read_orientation(original))
         if logo.mode == "I;16":
             # convert() clips 16-bit greyscale samples instead of scaling them.
             logo = logo.point(lambda sample: sample / 257)
@@ -105,7 +121,7 @@ def encode_jpeg(image: Image.Image, *, max_bytes: int) -> bytes:
 def _open_image(image_bytes: bytes, *, formats: list[str]) -> Iterator[Image.Image]:
     """Check the header before any pixel is decoded, and translate the block's decoding errors."""
     try:
-        with Image.open(BytesIO(image_bytes), formats=formats) as image:
+        with decode_semaphore, Image.open(BytesIO(image_bytes), formats=formats) as image:
             if max(image.size) > MAX_PHOTO_SIDE_PIXELS:
                 raise ImageTooLargeError
             yield image
@@ -113,6 +129,21 @@ def _open_image(image_bytes: bytes, *, formats: list[str]) -> Iterator[Image.Ima
         raise ImageTooLargeError from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidImageError(f"file is not a complete {' or '.join(formats)} image") from error
+
+
+def _read_orientation(image: Image.Image) -> int:
+    try:
+        orientation: int = image.getexif().get(ExifTags.Base.Orientation, UPRIGHT_ORIENTATION)
+    except IndexError:
+        # Pillow raises it for a tag whose value lies outside the EXIF block.
+        return UPRIGHT_ORIENTATION
+    return orientation
+
+
+def _apply_orientation(image: Image.Image, orientation: int) -> Image.Image:
+    """ImageOps.exif_transpose also serializes every other EXIF tag, and raises on a corrupt one."""
+    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
+    return image if transposition is None else image.transpose(transposition)
 
 
 def _scale_to_long_edge(size: tuple[int, int], long_edge: int) -> tuple[int, int]:

@@ -1,9 +1,12 @@
+import struct
 from io import BytesIO
+from threading import Barrier, BrokenBarrierError
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageOps, TiffTags
 
 from asfound.media.renditions import (
+    MAX_CONCURRENT_DECODES,
     MAX_RENDITION_BYTES,
     ImageTooLargeError,
     InvalidImageError,
@@ -11,6 +14,7 @@ from asfound.media.renditions import (
     create_renditions,
     normalize_logo,
 )
+from tests.support.concurrency import run_concurrently
 from tests.support.documents import create_noise_image, encode_image
 
 NOISE_JPEG = encode_image(create_noise_image((400, 300)))
@@ -28,6 +32,12 @@ def build_exif(orientation):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = orientation
     return exif
+
+
+def encode_exif(*entries):
+    """Each entry is `(tag, field_type, value_count, value_bytes)`, written without validation."""
+    header = b"Exif\0\0MM\0*" + struct.pack(">IH", 8, len(entries))
+    return header + b"".join(struct.pack(">HHI4s", *entry) for entry in entries) + bytes(4)
 
 
 def test_scales_long_edge_to_each_rendition_size():
@@ -64,6 +74,30 @@ def test_reports_upright_size_of_original():
     photo = create_renditions(encode_image(Image.new("RGB", (2048, 1536)), exif=build_exif(6)))
 
     assert (photo.width, photo.height) == (1536, 2048)
+
+
+def test_applies_orientation_beside_exif_tag_of_wrong_type():
+    exif = encode_exif(
+        (ExifTags.Base.Orientation, TiffTags.SHORT, 1, b"\0\6"),
+        (ExifTags.Base.YResolution, TiffTags.ASCII, 3, b"72"),
+    )
+
+    assert decode_thumbnail(encode_image(Image.new("RGB", (64, 48)), exif=exif)).size == (48, 64)
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL.TiffImagePlugin")
+def test_ignores_unreadable_orientation():
+    exif = encode_exif((ExifTags.Base.Orientation, TiffTags.SHORT, 7, b"\0\6"))
+
+    assert decode_thumbnail(encode_image(Image.new("RGB", (64, 48)), exif=exif)).size == (64, 48)
+
+
+def test_limits_concurrent_decodes(monkeypatch):
+    barrier = Barrier(MAX_CONCURRENT_DECODES + 1, timeout=0.5)
+    monkeypatch.setattr(Image, "open", lambda *args, **kwargs: barrier.wait())
+
+    with pytest.raises(BrokenBarrierError):
+        run_concurrently(create_renditions, [NOISE_JPEG] * barrier.parties)
 
 
 def test_removes_metadata():
@@ -107,6 +141,14 @@ def test_rejects_content_that_is_not_a_complete_jpeg(content):
 def test_rejects_oversized_photo_from_its_header_alone():
     with pytest.raises(ImageTooLargeError):
         create_renditions(encode_image(Image.new("L", (4097, 800)))[:1000])
+
+
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_logo_is_upright_for_each_exif_orientation(orientation):
+    png_bytes = encode_image(create_noise_image((8, 6)), "PNG", exif=build_exif(orientation))
+    expected_logo = ImageOps.exif_transpose(decode_image(png_bytes)).convert("RGBA")
+
+    assert decode_image(normalize_logo(png_bytes)).tobytes() == expected_logo.tobytes()
 
 
 def test_logo_keeps_transparency():
