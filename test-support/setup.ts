@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { FakeApi } from './fakeApi';
@@ -10,6 +11,9 @@ setUpTests();
 // A screen's first render loads its modules, which exceeds the default of 1 s on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
+// The preset reports version 1000.0, for which React Navigation uses a deprecated API.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // By default a query notifies its components on a timer, which fires outside `act`.
 notifyManager.setScheduler((notify) => Promise.resolve().then(notify));
