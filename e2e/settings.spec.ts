@@ -60,7 +60,7 @@ test('an extra address receives a copy of a report', async ({ page, app, user })
   expect((await waitForMail(extraAddress)).subject).toContain(report.subject);
 });
 
-test('a new password signs the user in after sign-out', async ({ app, user }) => {
+test('a new password signs the user in after sign-out', async ({ page, app, user }) => {
   const password = crypto.randomUUID();
   await openSettingsPage(app, user, 'password');
   await app.getField('settings.password.field').fill(password);
