@@ -137,10 +137,14 @@ test('New report like this one copies typed zones, also after a restart', async 
   app,
   user,
 }) => {
+  const zoneNames = ['Bucket', 'Tracks', 'Cab'];
   const draft = buildDraft({ type: 'free', subject: 'Excavator 12', zones: [] });
   await openLocalReport({ page, app, user }, draft);
   await app.getButton('capture.zone.add').click();
-  await app.getField('capture.zone.name').pressSequentially('Bucket\nTracks\nCab', { delay: 50 });
+  for (const zoneName of zoneNames) {
+    await app.getField('capture.zone.name').fill(zoneName);
+    await app.getButton('common.actions.add').click();
+  }
   await app.getButton('common.actions.done').click();
   await expect(getZoneRow(page, 'Cab')).toBeVisible();
   await openReport({ page, app, user }, draft);
@@ -151,5 +155,5 @@ test('New report like this one copies typed zones, also after a restart', async 
   await app.getButton('capture.setup.continue', { count: 3 }).click();
 
   await expect(page.getByRole('heading', { name: 'Excavator 15' })).toBeVisible();
-  await expect(app.getRow('capture.photos.none')).toContainText(['Bucket', 'Tracks', 'Cab']);
+  await expect(app.getRow('capture.photos.none')).toContainText(zoneNames);
 });

@@ -2,8 +2,9 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createClient } from './reports';
 import { openLocalReport } from './signingSteps';
-import type { TranslationKey } from '../../src/locales';
+import type { Translate, TranslationKey } from '../../src/locales';
 import type { DraftReport } from '../../src/types/localReport';
+import { buildDraft, buildPhotos, buildZone } from '../../test-support/localReportBuilders';
 import type { ScenarioContext } from '../screenshots/scenario';
 
 type StepContext = Pick<ScenarioContext, 'page' | 'app' | 'user'>;
@@ -19,6 +20,11 @@ export async function openSetup(
   await app.open(user);
   await app.getButton('common.actions.newReport').click();
   await expect(app.getHeading('capture.setup.question')).toBeVisible();
+}
+
+export function buildSingleZoneDraft(t: Translate, photoCount = 0): DraftReport {
+  const zone = buildZone({ name: t('capture.zoneNames.front'), photos: buildPhotos(photoCount) });
+  return buildDraft({ zones: [zone] });
 }
 
 export function getZoneRow(page: Page, zoneName: string): Locator {

@@ -1,6 +1,5 @@
 import { MAX_PHOTOS_PER_ZONE } from '../../../src/constants/limits';
-import { buildDraft, buildPhotos, buildZone } from '../../../test-support/localReportBuilders';
-import { openCamera } from '../../support/captureSteps';
+import { buildSingleZoneDraft, openCamera } from '../../support/captureSteps';
 import { expect } from '../../support/fixtures';
 import { buildMoveOutDraft, buildVehicleDraft } from '../../support/signingData';
 import { openLocalReport } from '../../support/signingSteps';
@@ -36,10 +35,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'last-zone-at-photo-limit',
     showState: (context) =>
-      openCamera(
-        context,
-        buildDraft({ zones: [buildZone({ photos: buildPhotos(MAX_PHOTOS_PER_ZONE) })] })
-      ),
+      openCamera(context, buildSingleZoneDraft(context.t, MAX_PHOTOS_PER_ZONE)),
   },
   {
     name: 'permission-denied',

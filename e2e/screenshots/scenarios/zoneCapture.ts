@@ -1,6 +1,5 @@
 import { MAX_PHOTOS_PER_ZONE } from '../../../src/constants/limits';
-import { buildDraft, buildPhotos, buildZone } from '../../../test-support/localReportBuilders';
-import { getZoneRow, openZone } from '../../support/captureSteps';
+import { buildSingleZoneDraft, getZoneRow, openZone } from '../../support/captureSteps';
 import { getPhotoPath, pickFiles } from '../../support/files';
 import { expect } from '../../support/fixtures';
 import { buildMoveOutDraft, buildVehicleDraft } from '../../support/signingData';
@@ -15,7 +14,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'empty',
-    showState: (context) => openZone(context, buildDraft({ zones: [buildZone()] })),
+    showState: (context) => openZone(context, buildSingleZoneDraft(context.t)),
   },
   { name: 'move-out', showState: (context) => openZone(context, buildMoveOutDraft(context.t), 1) },
   {
@@ -28,17 +27,13 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'photo-limit',
-    showState: (context) =>
-      openZone(
-        context,
-        buildDraft({ zones: [buildZone({ photos: buildPhotos(MAX_PHOTOS_PER_ZONE) })] })
-      ),
+    showState: (context) => openZone(context, buildSingleZoneDraft(context.t, MAX_PHOTOS_PER_ZONE)),
   },
   {
     name: 'importing',
     async showState(context) {
       const { page, app } = context;
-      await openZone(context, buildDraft({ zones: [buildZone()] }));
+      await openZone(context, buildSingleZoneDraft(context.t));
       // Decoding never finishes, which holds the pending state.
       await page.evaluate(() => {
         window.createImageBitmap = () => new Promise(() => undefined);
@@ -69,9 +64,9 @@ export const scenarios: Scenario[] = [
   {
     name: 'permission-denied',
     async showState(context) {
-      await openLocalReport(context, buildDraft({ zones: [buildZone({ name: 'Front' })] }));
+      await openLocalReport(context, buildSingleZoneDraft(context.t));
       await context.app.setCameraPermission('blocked');
-      await getZoneRow(context.page, 'Front').click();
+      await getZoneRow(context.page, context.t('capture.zoneNames.front')).click();
       await expect(context.app.getButton('capture.camera.openSettings')).toBeVisible();
     },
   },

@@ -106,6 +106,9 @@ export const scenarios: Scenario[] = [
       );
       await expect(async () => {
         await app.scrollToEnd();
+        await expect(context.page.getByText(`Stand ${MAX_ZONES_PER_REPORT}`)).toBeInViewport({
+          timeout: 500,
+        });
         await expect(
           app.getText('errors.local.zone_limit', { limit: MAX_ZONES_PER_REPORT })
         ).toBeInViewport({ timeout: 500 });

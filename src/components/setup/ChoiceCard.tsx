@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 
@@ -19,6 +20,7 @@ interface ChoiceCardProps {
 
 export function ChoiceCard({ label, icon, size, isSelected, onPress }: ChoiceCardProps) {
   const { layoutClass, iconSize } = SIZE_STYLES[size];
+  const isCompact = useIsCompactLayout();
   const color = isSelected ? 'primary' : 'foreground';
 
   return (
@@ -33,7 +35,13 @@ export function ChoiceCard({ label, icon, size, isSelected, onPress }: ChoiceCar
         isSelected ? 'border-2 border-primary bg-primary-tint' : 'border border-border bg-surface'
       )}>
       <Icon name={icon} size={iconSize} color={color} />
-      <Text weight="bold" color={color} numberOfLines={1} adjustsFontSizeToFit className="shrink">
+      <Text
+        weight="bold"
+        color={color}
+        numberOfLines={1}
+        variant={isCompact ? 'label' : 'body'}
+        maxFontSizeMultiplier={1.15}
+        className="shrink">
         {label}
       </Text>
     </Pressable>

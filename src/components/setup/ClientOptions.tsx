@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { ReportClient } from '../../types/localReport';
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';
@@ -18,6 +19,7 @@ interface ClientOptionProps {
 
 export function ClientOption({ client, isSelected, onSelect, onEdit }: ClientOptionProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
 
   return (
     <View className="flex-row items-center">
@@ -25,7 +27,7 @@ export function ClientOption({ client, isSelected, onSelect, onEdit }: ClientOpt
         <ListRow
           title={client.name}
           subtitle={client.email}
-          leading={<Avatar name={client.name} />}
+          leading={!isCompact && <Avatar name={client.name} />}
           isSelected={isSelected}
           onPress={onSelect}
         />

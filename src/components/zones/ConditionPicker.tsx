@@ -13,16 +13,16 @@ const CONDITIONS: Condition[] = ['good', 'worn', 'damaged'];
 
 const VARIANT_CLASSES = {
   default: {
-    unselected: 'border-border bg-surface',
-    good: 'border-success bg-success-tint',
-    worn: 'border-warning bg-warning-tint',
-    damaged: 'border-danger bg-danger-tint',
+    unselected: 'border-2 border-border bg-surface',
+    good: 'border-2 border-success bg-success-tint',
+    worn: 'border-2 border-warning bg-warning-tint',
+    damaged: 'border-2 border-danger bg-danger-tint',
   },
   onBlack: {
-    unselected: 'border-transparent bg-black/70',
-    good: 'border-transparent bg-success-on-black',
-    worn: 'border-transparent bg-warning-on-black',
-    damaged: 'border-transparent bg-danger-on-black',
+    unselected: 'bg-black/70',
+    good: 'bg-success-on-black',
+    worn: 'bg-warning-on-black',
+    damaged: 'bg-danger-on-black',
   },
 };
 
@@ -63,7 +63,7 @@ export function ConditionPicker({ variant = 'default', ...zoneReference }: Condi
             aria-checked={isSelected}
             onPress={() => setZoneCondition(zoneReference.zoneId, isSelected ? null : condition)}
             className={clsx(
-              'min-h-12 grow flex-row items-center justify-center gap-1 rounded-full border-2 px-1.5 active:opacity-70',
+              'min-h-12 grow flex-row items-center justify-center gap-1 rounded-full px-1 active:opacity-70',
               VARIANT_CLASSES[variant][isSelected ? condition : 'unselected']
             )}>
             <Icon name={CONDITION_APPEARANCES[condition].icon} size={17} color={iconColor} />

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useSheet } from '../../hooks/useSheet';
 import { useStartReport } from '../../hooks/useStartReport';
 import { ActionSheet, type SheetAction } from '../common/ActionSheet';
 import { IconButton } from '../common/IconButton';
@@ -18,8 +18,7 @@ export function DraftMenu({ reportId, title, clientName, linkedReportId }: Draft
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { startReport } = useStartReport();
-  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'delete'>();
-  const closeSheet = () => setVisibleSheet(undefined);
+  const { target: sheetName, isVisible, openSheet, closeSheet } = useSheet<'menu' | 'delete'>();
 
   const openOriginalAction: SheetAction = {
     label: t('capture.editor.openOriginal'),
@@ -33,10 +32,10 @@ export function DraftMenu({ reportId, title, clientName, linkedReportId }: Draft
       <IconButton
         icon="ellipsis-horizontal"
         label={t('common.actions.more')}
-        onPress={() => setVisibleSheet('menu')}
+        onPress={() => openSheet('menu')}
       />
       <ActionSheet
-        isVisible={visibleSheet === 'menu'}
+        isVisible={isVisible && sheetName === 'menu'}
         title={title}
         onClose={closeSheet}
         actions={[
@@ -57,13 +56,13 @@ export function DraftMenu({ reportId, title, clientName, linkedReportId }: Draft
             label: t('reports.deleteDraft.confirm'),
             icon: 'trash',
             isDestructive: true,
-            onPress: () => setVisibleSheet('delete'),
+            onPress: () => openSheet('delete'),
           },
         ]}
       />
       <DeleteDraftSheet
         reportId={reportId}
-        isVisible={visibleSheet === 'delete'}
+        isVisible={isVisible && sheetName === 'delete'}
         onClose={closeSheet}
       />
     </>

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { RenameZoneSheet } from './RenameZoneSheet';
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useSheet } from '../../hooks/useSheet';
 import { useDeleteZone, type ZoneReference } from '../../hooks/useZone';
 import { ActionSheet } from '../common/ActionSheet';
 import { IconButton } from '../common/IconButton';
@@ -15,8 +15,7 @@ export function ZoneMenu({ reportId, zoneId, name }: ZoneMenuProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteZone = useDeleteZone(reportId);
-  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'rename'>();
-  const closeSheet = () => setVisibleSheet(undefined);
+  const { target: sheetName, isVisible, openSheet, closeSheet } = useSheet<'menu' | 'rename'>();
 
   function deleteCurrentZone() {
     navigation.dispatch(StackActions.popTo('ZonesEditor', { reportId }));
@@ -28,17 +27,17 @@ export function ZoneMenu({ reportId, zoneId, name }: ZoneMenuProps) {
       <IconButton
         icon="ellipsis-horizontal"
         label={t('common.actions.more')}
-        onPress={() => setVisibleSheet('menu')}
+        onPress={() => openSheet('menu')}
       />
       <ActionSheet
-        isVisible={visibleSheet === 'menu'}
+        isVisible={isVisible && sheetName === 'menu'}
         title={name}
         onClose={closeSheet}
         actions={[
           {
             label: t('capture.zone.rename'),
             icon: 'pencil',
-            onPress: () => setVisibleSheet('rename'),
+            onPress: () => openSheet('rename'),
           },
           {
             label: t('capture.zone.delete'),
@@ -51,7 +50,7 @@ export function ZoneMenu({ reportId, zoneId, name }: ZoneMenuProps) {
       <RenameZoneSheet
         reportId={reportId}
         zoneId={zoneId}
-        isVisible={visibleSheet === 'rename'}
+        isVisible={isVisible && sheetName === 'rename'}
         onClose={closeSheet}
       />
     </>

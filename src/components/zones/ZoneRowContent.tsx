@@ -1,15 +1,35 @@
 import { View } from 'react-native';
 
+import { CONDITION_APPEARANCES } from '../../constants/appearances';
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import type { Condition } from '../../types/api';
 import type { ZoneSummary } from '../../utils/zoneProgress';
 import { ConditionBadge } from '../common/ConditionBadge';
 import { Icon } from '../common/Icon';
+import { IconCircle } from '../common/IconCircle';
 import { Spinner } from '../common/Spinner';
 import { Text } from '../common/Text';
 import { LocalThumbnail } from '../photos/LocalThumbnail';
 
 interface ZoneRowContentProps {
   zone: ZoneSummary;
+}
+
+interface ConditionIndicatorProps {
+  condition: Condition;
+}
+
+function ConditionIndicator({ condition }: ConditionIndicatorProps) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
+  if (!isCompact) return <ConditionBadge condition={condition} />;
+
+  return (
+    <View role="img" aria-label={t(`common.conditions.${condition}`)}>
+      <IconCircle size={32} {...CONDITION_APPEARANCES[condition]} />
+    </View>
+  );
 }
 
 export function ZoneThumbnail({ zone }: ZoneRowContentProps) {
@@ -58,7 +78,7 @@ export function ZoneDescription({ zone }: ZoneRowContentProps) {
           )}
         </View>
       </View>
-      {zone.condition && <ConditionBadge condition={zone.condition} />}
+      {zone.condition && <ConditionIndicator condition={zone.condition} />}
     </View>
   );
 }

@@ -76,7 +76,7 @@ export const capture: Translations['capture'] = {
     position: 'Photo %{position}',
     importing: 'Ajout des photos…',
     markHint: 'Touchez un dégât',
-    unmarkHint: 'Retouchez pour effacer',
+    unmarkHint: 'Touchez pour retirer',
     markerCount: {
       one: 'Photo avec %{count} dégât entouré',
       other: 'Photo avec %{count} dégâts entourés',
@@ -92,7 +92,7 @@ export const capture: Translations['capture'] = {
     field: '%{label} (avant : %{value})',
     photo: 'Photo précédente %{position}',
     notInspected: 'Non inspecté',
-    newZone: 'Zone ajoutée depuis',
+    newZone: 'Absente de l’état des lieux précédent',
     degraded: 'Dégradé depuis l’état précédent',
   },
   camera: {
@@ -111,7 +111,7 @@ export const capture: Translations['capture'] = {
       'Autorisez-le dans les réglages. Vous pouvez toujours ajouter des photos de votre galerie.',
     openSettings: 'Ouvrir les réglages',
     useLibrary: 'Choisir dans la galerie',
-    failedTitle: 'L’appareil photo ne répond pas',
+    failedTitle: 'Appareil photo indisponible',
     failedMessage: 'Fermez toute autre application qui l’utilise, puis réessayez.',
     captureFailed: 'La photo de « %{name} » n’a pas été prise. Veuillez réessayer.',
   },

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { ZonesEditorScreen } from './ZonesEditorScreen';
 import {
@@ -28,11 +29,18 @@ async function renderEditor(overrides: Partial<DraftReport> = {}, services = cre
 }
 
 describe('zone list', () => {
-  it('shows a zone’s photo count, note indicator and condition', async () => {
-    await renderEditor();
+  it.each([320, 390])(
+    'describes a zone’s photos, note and condition at width %i',
+    async (width) => {
+      Dimensions.set({ window: { width, height: 844, scale: 3, fontScale: 1 } });
 
-    expect(screen.getByRole('button', { name: /Front/ })).toHaveTextContent(/2 photos.*Note.*Worn/);
-  });
+      await renderEditor();
+
+      expect(screen.getByRole('button', { name: /Front/ })).toHaveAccessibleName(
+        /2 photos.*Note.*Worn/
+      );
+    }
+  );
 
   it('counts the inspected zones', async () => {
     await renderEditor();
