@@ -56,7 +56,7 @@ export function EarlierZoneCard(zoneReference: ZoneReference) {
               aria-label={t('capture.earlier.photo', { position: index + 1 })}
               onPress={() =>
                 navigation.navigate('PhotoViewer', {
-                  ...zoneReference,
+                  reportId: zoneReference.reportId,
                   photoId: photo.id,
                   isEarlier: true,
                 })
