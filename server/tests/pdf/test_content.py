@@ -17,7 +17,7 @@ from tests.support.pdf import RenderedPdf
 
 
 @pytest.fixture(scope="module")
-def pdf():
+def vehicle_pdf():
     return RenderedPdf(
         build_document(
             build_zone("Front", note="Stone chip", condition=Condition.WORN),
@@ -46,26 +46,26 @@ def pdf():
         "Received by the Asfound server on 9 January 2027, 11:02:30 (UTC+1)",
     ],
 )
-def test_prints_report_content(pdf, expected_text):
-    assert expected_text in pdf.text
+def test_prints_report_content(vehicle_pdf, expected_text):
+    assert expected_text in vehicle_pdf.text
 
 
-def test_omits_field_without_value(pdf):
-    assert "Keys" not in pdf.text
+def test_omits_field_without_value(vehicle_pdf):
+    assert "Keys" not in vehicle_pdf.text
 
 
-def test_declares_pdf_a_3b(pdf):
-    metadata = pdf.reader.xmp_metadata
+def test_declares_pdf_a_3b(vehicle_pdf):
+    metadata = vehicle_pdf.reader.xmp_metadata
 
     assert (metadata.pdfaid_part, metadata.pdfaid_conformance) == ("3", "B")
 
 
-def test_page_size_is_a4(pdf):
-    assert pdf.pages[0].get_size() == pytest.approx((595.3, 841.9), abs=0.1)
+def test_page_size_is_a4(vehicle_pdf):
+    assert vehicle_pdf.pages[0].get_size() == pytest.approx((595.3, 841.9), abs=0.1)
 
 
-def test_has_bookmark_per_zone(pdf):
-    titles = [bookmark.title for bookmark in pdf.reader.outline]
+def test_has_bookmark_per_zone(vehicle_pdf):
+    titles = [bookmark.title for bookmark in vehicle_pdf.reader.outline]
 
     assert titles == ["Summary", "1. Front", "2. Rear", "General comment", "Signature"]
 
