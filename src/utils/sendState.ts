@@ -5,6 +5,7 @@ import type { LockedReport } from '../types/reportContent';
 export type SendState =
   | 'waiting_for_connection'
   | 'uploading'
+  | 'interrupted'
   | 'sending'
   | 'sent'
   | 'client_bounced'
@@ -34,6 +35,8 @@ export function getSendState(report: LockedReport, context: SendContext): SendSt
   if (!isServerReport(report)) {
     return context.isWaitingForConnection ? 'waiting_for_connection' : 'uploading';
   }
+  // Another phone stored the report and has not sent it.
+  if (report.status === 'signed') return 'interrupted';
   if (report.status !== 'sent') return 'sending';
   return findClientDelivery(context.deliveries)?.state === 'bounced' ? 'client_bounced' : 'sent';
 }

@@ -126,6 +126,15 @@ export const scenarios: Scenario[] = [
     name: 'sending',
     showState: (context) => showServerState(context, { ...NO_PDF, status: 'sending' }),
   },
+  {
+    name: 'interrupted',
+    async showState(context) {
+      const options = { subject: 'GH-482-KL' };
+      await createSignedReport(context.user, options);
+      await openReport(context, options);
+      await waitForState(context, 'interrupted');
+    },
+  },
   { name: 'upload-failed', showState: (context) => showUploadFailure(context, 'upload_failed') },
   { name: 'rejected', showState: (context) => showUploadFailure(context, 'rejected') },
   {

@@ -32,7 +32,7 @@ export function PdfPreview({ report }: PdfPreviewProps) {
 
   if (!isServerReport(report) || report.pageCount === null) {
     const isPreparing =
-      isServerReport(report) && (report.status !== 'failed' || report.pdfKey !== null);
+      isServerReport(report) && (report.status === 'sending' || report.pdfKey !== null);
     return (
       <View className={PDF_FRAME_CLASSES}>
         <View aria-hidden className={PAGE_CLASSES} style={PAGE_STYLE}>

@@ -19,6 +19,7 @@ type ReportAction = 'resend' | 'share' | 'openPlans' | 'sendFromOwnWorkspace';
 const STATE_ACTIONS: Record<SendState, ReportAction[]> = {
   waiting_for_connection: ['resend', 'share'],
   uploading: ['resend', 'share'],
+  interrupted: ['resend'],
   sending: ['resend', 'share'],
   sent: ['resend', 'share'],
   client_bounced: ['share', 'resend'],
@@ -47,10 +48,12 @@ export function ReportActionBar({ report }: ReportActionBarProps) {
   const [isResendSheetVisible, setIsResendSheetVisible] = useState(false);
 
   function startResend() {
-    if (!isServerReport(report)) retryReport(report.id);
-    else if (report.failureReason !== 'insufficient_credits') setIsResendSheetVisible(true);
-    // Nothing was mailed yet, so there is no address to correct.
-    else resend.mutate({}, { onError: showErrorToast });
+    if (!isServerReport(report)) return retryReport(report.id);
+    // The sheet is for a free second send; a first send costs a credit and has no bounce to correct.
+    const isFirstSend =
+      report.status === 'signed' || report.failureReason === 'insufficient_credits';
+    if (isFirstSend) resend.mutate({}, { onError: showErrorToast });
+    else setIsResendSheetVisible(true);
   }
 
   const buttonProps: Record<ReportAction, Omit<ComponentProps<typeof Button>, 'label'>> = {

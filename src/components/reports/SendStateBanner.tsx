@@ -15,6 +15,7 @@ import type { Tone } from '../common/tones';
 const STATE_APPEARANCES: Record<SendState, { tone: Tone; icon: IconName }> = {
   waiting_for_connection: { tone: 'warning', icon: 'cloud-offline' },
   uploading: { tone: 'primary', icon: 'cloud-upload' },
+  interrupted: { tone: 'warning', icon: 'pause-circle' },
   sending: { tone: 'primary', icon: 'paper-plane' },
   sent: { tone: 'success', icon: 'checkmark-circle' },
   client_bounced: { tone: 'danger', icon: 'mail-unread' },

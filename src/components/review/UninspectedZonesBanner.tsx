@@ -24,6 +24,7 @@ export function UninspectedZonesBanner({ reportId }: UninspectedZonesBannerProps
       title={t('signing.review.uninspectedCount', { count: zones.length })}>
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         className="-mx-3.5 -my-1"
         contentContainerClassName="gap-2 px-3.5">

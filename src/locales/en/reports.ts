@@ -22,6 +22,10 @@ export const reports = {
       message: 'Signed and safe on this phone. It goes out once the app is back online.',
     },
     uploading: { title: 'Signed, uploading', message: 'Keep the app open' },
+    interrupted: {
+      title: 'Signed, not sent yet',
+      message: 'Sending was interrupted on the author’s phone. Tap Resend to finish it.',
+    },
     sending: { title: 'Signed, sending', message: 'You can close the app' },
     sent: { title: 'Signed and sent', message: '%{signedAt}' },
     client_bounced: {

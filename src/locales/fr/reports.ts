@@ -24,6 +24,10 @@ export const reports: Translations['reports'] = {
       message: 'Signé et conservé sur ce téléphone. Il partira dès que l’appli sera en ligne.',
     },
     uploading: { title: 'Signé, transfert en cours', message: 'Gardez l’application ouverte' },
+    interrupted: {
+      title: 'Signé, pas encore envoyé',
+      message: 'L’envoi s’est interrompu sur le téléphone de l’auteur. Touchez Renvoyer.',
+    },
     sending: { title: 'Signé, envoi en cours', message: 'Vous pouvez fermer l’appli' },
     sent: { title: 'Signé et envoyé', message: '%{signedAt}' },
     client_bounced: {
@@ -122,7 +126,7 @@ export const reports: Translations['reports'] = {
     previous: 'Précédente',
     next: 'Suivante',
     position: 'Photo %{position} sur %{total}',
-    earlierTitle: 'Avant · %{zoneName}',
+    earlierTitle: 'Précédent · %{zoneName}',
     captions: { camera: 'Prise le %{time}', library: 'Importée · %{time}' },
     unavailable: 'Indisponible pour le moment.',
   },

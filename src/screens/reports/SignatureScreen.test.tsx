@@ -8,6 +8,14 @@ import type { Language } from '../../types/api';
 
 const draft = buildDraft();
 
+// The query cache also writes on a timer, so a one-time mock could miss the report's write.
+const setItemMock = jest.mocked(AsyncStorage.setItem);
+const storeItem = setItemMock.getMockImplementation();
+
+afterEach(() => {
+  setItemMock.mockImplementation(storeItem);
+});
+
 function renderSignature(signer: 'client' | 'author' = 'client', language: Language = 'en') {
   return renderScreen('Signature', SignatureScreen, {
     params: { reportId: draft.id, signer },
@@ -106,7 +114,7 @@ describe('SignatureScreen', () => {
     const { services } = await renderSignature();
     await drawStroke();
     const write = createDeferred();
-    jest.mocked(AsyncStorage.setItem).mockReturnValueOnce(write.promise);
+    setItemMock.mockReturnValue(write.promise);
 
     await userEvent.press(getConfirmButton());
     await userEvent.press(getConfirmButton());
@@ -119,7 +127,7 @@ describe('SignatureScreen', () => {
   it('keeps the draft and the strokes when the write fails', async () => {
     const { getLocalReport } = await renderSignature();
     await drawStroke();
-    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    setItemMock.mockRejectedValue(new Error('SQLITE_FULL'));
 
     await fireEvent.press(getConfirmButton());
 

@@ -7,6 +7,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Text } from '../../components/common/Text';
 import { SignaturePad } from '../../components/signature/SignaturePad';
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useIgnoreAndroidBack } from '../../hooks/useIgnoreAndroidBack';
 import { useLocalReport } from '../../hooks/useLocalReports';
 import { useSignatureSubmission } from '../../hooks/useSignatureSubmission';
 import type { Signature } from '../../types/api';
@@ -23,6 +24,9 @@ export function SignatureScreen({ route }: ScreenProps<'Signature'>) {
   const { submitSignature, isSubmitting } = useSignatureSubmission(route.params);
   const [signature, setSignature] = useState<Signature>({ width: 0, height: 0, strokes: [] });
   const [padKey, setPadKey] = useState(0);
+  const hasStrokes = signature.strokes.length > 0;
+  // A stroke that starts at the pad's edge would otherwise leave the screen.
+  useIgnoreAndroidBack(hasStrokes);
   if (!statement) return null;
 
   function clearPad() {
@@ -44,7 +48,7 @@ export function SignatureScreen({ route }: ScreenProps<'Signature'>) {
           <Button
             variant="secondary"
             label={t('signing.pad.clear')}
-            disabled={signature.strokes.length === 0 || isSubmitting}
+            disabled={!hasStrokes || isSubmitting}
             onPress={clearPad}
           />
           <Button
