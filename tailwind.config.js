@@ -23,6 +23,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles color placeholders with gray.400, whose default lacks contrast.
+      gray: { 400: 'var(--color-muted)' },
       ...mapColors(FIXED_COLORS, (name, value) => [name, value]),
       ...mapColors(THEME_COLORS.light, (name) => [name, `var(--color-${name})`]),
     },

@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useTheme } from '../../contexts/ThemeContext';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -19,6 +20,7 @@ interface SearchFieldProps {
 
 export function SearchField({ variant = 'pill', trailing, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
 
   return (
     <View
@@ -30,12 +32,13 @@ export function SearchField({ variant = 'pill', trailing, ...inputProps }: Searc
       <TextInput
         role="searchbox"
         aria-label={inputProps.placeholder}
+        placeholderTextColor={colors.muted}
         maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={1.5}
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
-        className="min-h-12 min-w-0 flex-1 pl-2.5 font-semibold text-input text-foreground outline-none placeholder:text-muted"
+        className="min-h-12 min-w-0 flex-1 pl-2.5 font-semibold text-input text-foreground outline-none"
         {...inputProps}
       />
       {inputProps.value !== '' && (

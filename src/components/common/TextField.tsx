@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { useAutoFocus } from '../../hooks/useAutoFocus';
 import { countCodePoints, limitText } from '../../utils/text';
 
@@ -42,6 +43,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const inputRef = useRef<TextInput>(null);
@@ -66,6 +68,7 @@ export function TextField({
           ref={inputRef}
           autoFocus={hasNativeAutoFocus}
           aria-label={label}
+          placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
           secureTextEntry={secureTextEntry && !isRevealed}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
@@ -76,7 +79,7 @@ export function TextField({
             onBlur?.(event);
           }}
           className={clsx(
-            'min-w-0 flex-1 px-3.5 py-3 font-semibold text-input text-foreground outline-none placeholder:text-muted',
+            'min-w-0 flex-1 px-3.5 py-3 font-semibold text-input text-foreground outline-none',
             inputProps.multiline ? 'max-h-48 min-h-[88px]' : 'min-h-[50px]'
           )}
           {...inputProps}
