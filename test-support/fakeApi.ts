@@ -33,6 +33,11 @@ export function neverRespond(): Promise<never> {
   return new Promise(() => {});
 }
 
+/** A route whose connection drops. */
+export function failRequest(): Promise<never> {
+  return Promise.reject(new TypeError('fetch failed'));
+}
+
 function matchesRoute(route: string, { method, path }: RecordedRequest): boolean {
   return new RegExp(`^${route.replace(/\{\w+\}/g, '[^/]+')}$`).test(`${method} ${path}`);
 }
@@ -54,7 +59,7 @@ export class FakeApi {
 
   /** Fails each request in flight, whose timeout would otherwise outlive its test. */
   static dropConnections(): void {
-    FakeApi.failureCallbacks.splice(0).forEach((failRequest) => failRequest());
+    FakeApi.failureCallbacks.splice(0).forEach((dropConnection) => dropConnection());
   }
 
   isOffline = false;
@@ -80,11 +85,11 @@ export class FakeApi {
   }
 
   readonly fetch: Fetch = async (request, { signal }) => {
-    if (this.isOffline || signal.aborted) throw new TypeError('fetch failed');
+    if (this.isOffline || signal.aborted) return failRequest();
     return new Promise((resolve, reject) => {
-      const failRequest = () => reject(new TypeError('fetch failed'));
-      signal.addEventListener('abort', failRequest);
-      FakeApi.failureCallbacks.push(failRequest);
+      const dropConnection = () => reject(new TypeError('fetch failed'));
+      signal.addEventListener('abort', dropConnection);
+      FakeApi.failureCallbacks.push(dropConnection);
       this.handleRequest(request).then(resolve, reject);
     });
   };

@@ -36,7 +36,6 @@ export class FakePhone {
   readonly storage = new MemoryStorage();
   readonly services = createFakeServices();
   readonly photoFileStore = this.services.photoFileStore;
-  readonly clearImageCache = jest.fn(async () => {});
   readonly server = new FakeReportServer();
   readonly api = new FakeApi();
   fetch: Fetch = this.api.fetch;
@@ -60,7 +59,7 @@ export class FakePhone {
       photoFileStore: bindToProcess(this.photoFileStore, appProcess),
       fetch: (request, init) => (appProcess.isAlive ? this.fetch(request, init) : neverRespond()),
       tokenStore: this.services.tokenStore,
-      clearImageCache: this.clearImageCache,
+      clearFileCache: this.services.clearFileCache,
       createId: randomUUID,
     });
     await this.sessionManager.restoreSession();

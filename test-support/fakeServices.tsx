@@ -63,6 +63,7 @@ export function createFakeServices() {
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     links: { openUrl: jest.fn(async (_url: string) => {}) },
     CameraPreview: FakeCameraPreview as AppServices['CameraPreview'],
+    clearFileCache: jest.fn(async () => {}),
   };
 }
 

@@ -1,4 +1,4 @@
-import { neverRespond } from './fakeApi';
+import { failRequest, neverRespond } from './fakeApi';
 import { advanceTime, createPhone, type FakePhone } from './fakePhone';
 import type { DraftReport } from '../src/types/localReport';
 
@@ -9,10 +9,6 @@ type RequestFault = (
   deliverRequest: () => Promise<Response>,
   phone: FakePhone
 ) => Promise<Response>;
-
-function failRequest(): Promise<never> {
-  return Promise.reject(new TypeError('fetch failed'));
-}
 
 function killApp(phone: FakePhone): Promise<never> {
   phone.killApp();

@@ -5,6 +5,8 @@ import { getPhotoFileNames } from '../src/utils/photoFileNames';
 export class MemoryPhotoFileStore implements PhotoFileStore {
   readonly fileNames = new Set<string>();
 
+  async retainSource(_sourceUri: string): Promise<void> {}
+
   async savePhoto(_sourceUri: string, photoId: string): Promise<StoredPhoto> {
     const { fileName, thumbnailFileName } = getPhotoFileNames(photoId);
     this.fileNames.add(fileName).add(thumbnailFileName);

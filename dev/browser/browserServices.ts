@@ -74,5 +74,6 @@ export async function loadBrowserServices(): Promise<DeviceServices> {
     haptics: { playImpact: () => undefined, playSuccess: () => undefined },
     links: { openUrl: async (url) => void window.open(url, '_blank', 'noopener') },
     CameraPreview: DemoCameraPreview,
+    clearFileCache: async () => {},
   };
 }

@@ -34,6 +34,8 @@ export async function loadPhotoFileStore(): Promise<PhotoFileStore> {
   }
 
   return {
+    // A source is an object URL, which a reload revokes.
+    retainSource: async () => {},
     savePhoto: (sourceUri, photoId) => enqueueTask(() => savePhoto(sourceUri, photoId)),
     downloadFile: async (url, fileName) => writeFile(fileName, await fetchBlob(url)),
     getUri: (fileName) => files.get(fileName)?.uri ?? '',

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { Image } from 'expo-image';
 import {
   createContext,
   useEffect,
@@ -24,17 +23,17 @@ type Session = SessionState &
 const SessionContext = createContext<Session | null>(null);
 
 export function SessionProvider({ children }: PropsWithChildren) {
-  const { apiUrl, tokenStore, photoFileStore } = useServices();
+  const { apiUrl, tokenStore, photoFileStore, clearFileCache } = useServices();
   const [sessionManager] = useState(
     () =>
       new SessionManager({
         apiUrl,
         tokenStore,
         photoFileStore,
+        clearFileCache,
         fetch,
         storage: AsyncStorage,
         createId: randomUUID,
-        clearImageCache: () => Image.clearDiskCache(),
       })
   );
   const [signedOutClients] = useState(() => ({

@@ -1,5 +1,6 @@
 import { readData, type ApiClient } from './apiClient';
 import type { AccountResponse } from '../types/api';
+import { isApiError, NetworkError } from '../utils/apiError';
 
 export function fetchAccount(apiClient: ApiClient): Promise<AccountResponse> {
   return readData(apiClient.GET('/account'));
@@ -12,6 +13,20 @@ export function updateProfile(
   return readData(apiClient.PATCH('/account', { body: profile }));
 }
 
+function isSessionRevoked(apiClient: ApiClient): Promise<boolean> {
+  return fetchAccount(apiClient).then(
+    () => false,
+    (error) => isApiError(error, 'unauthorized')
+  );
+}
+
+/** If the response is lost, a session that was valid just before and is revoked now confirms it. */
 export async function deleteAccount(apiClient: ApiClient): Promise<void> {
-  await apiClient.DELETE('/account');
+  await fetchAccount(apiClient);
+  try {
+    await apiClient.DELETE('/account');
+  } catch (error) {
+    const isDeleted = error instanceof NetworkError && (await isSessionRevoked(apiClient));
+    if (!isDeleted) throw error;
+  }
 }

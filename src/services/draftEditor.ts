@@ -49,6 +49,17 @@ export function createDraftEditor({
       tryEdit(() => localReportStore.updateDraft(reportId, (draft) => edit(draft, ...args)));
   }
 
+  let isPickerOpen = false;
+
+  async function openPicker(zoneId: string, captureSource: CaptureSource): Promise<void> {
+    // Android cancels a second picker, which would remove the stored target of the first.
+    if (isPickerOpen) return;
+    isPickerOpen = true;
+    const target = { reportId, zoneId, captureSource };
+    await pickPhotos(userSession, photoPicker, target).catch(backgroundErrors.emit);
+    isPickerOpen = false;
+  }
+
   const getZones = () => localReportStore.getDraft(reportId)?.zones ?? [];
   const insertZone = bindEdit(zoneEdits.insertZone);
   const removeZone = bindEdit(zoneEdits.removeZone);
@@ -87,10 +98,7 @@ export function createDraftEditor({
       tryEdit(() => photoImporter.addPhotos({ reportId, zoneId }, photos)),
 
     /** Opens the system camera or library and adds its photos. Never rejects. */
-    pickPhotos: (zoneId: string, captureSource: CaptureSource) =>
-      pickPhotos(userSession, photoPicker, { reportId, zoneId, captureSource }).catch(
-        backgroundErrors.emit
-      ),
+    pickPhotos: openPicker,
 
     removePhoto: (zoneId: string, photoId: string): Undo => {
       const photos = getZones().find(({ id }) => id === zoneId)?.photos ?? [];

@@ -51,6 +51,16 @@ it('resumes an import that a kill interrupted', async () => {
   expect(phone.getReport(draft.id)?.zones[0].photos).toHaveLength(1);
 });
 
+it('retains the source of a photo that waits behind another import', async () => {
+  const phone = await launchOffline([draft]);
+  const retainSource = jest.spyOn(phone.photoFileStore, 'retainSource');
+  const photos = [buildCapturedPhoto(), buildCapturedPhoto()];
+
+  phone.getEditor(draft.id).addPhotos(zone.id, photos);
+
+  expect(retainSource.mock.calls.map(([uri]) => uri)).toEqual(photos.map(({ uri }) => uri));
+});
+
 it('reports an unreadable photo and imports the next one', async () => {
   const phone = await launchOffline([draft]);
   const errors = phone.recordBackgroundErrors();

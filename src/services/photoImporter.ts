@@ -1,3 +1,5 @@
+import { noop } from '@tanstack/react-query';
+
 import type { LocalReportStore } from './localReportStore';
 import type { CapturedPhoto, PhotoFileStore } from '../types/appServices';
 import type { PendingPhoto } from '../types/localReport';
@@ -13,7 +15,7 @@ export interface PhotoTarget {
 
 interface PhotoImporterOptions {
   localReportStore: LocalReportStore;
-  photoFileStore: Pick<PhotoFileStore, 'savePhoto'>;
+  photoFileStore: Pick<PhotoFileStore, 'retainSource' | 'savePhoto'>;
   createId: IdGenerator;
   onImportError: (error: LocalError) => void;
 }
@@ -29,12 +31,15 @@ export class PhotoImporter {
 
   /** Keeps the photos that fit, and throws a `LocalError` at the first that exceeds a limit. */
   addPhotos({ reportId, zoneId }: PhotoTarget, photos: CapturedPhoto[]): void {
-    const { localReportStore, createId } = this.options;
+    const { localReportStore, photoFileStore, createId } = this.options;
     try {
       for (const photo of photos) {
+        const id = createId();
         localReportStore.updateDraft(reportId, (draft) =>
-          addPendingPhoto(draft, zoneId, { ...photo, id: createId() })
+          addPendingPhoto(draft, zoneId, { ...photo, id })
         );
+        // savePhoto repeats the move, and its failure is reported.
+        photoFileStore.retainSource(photo.uri, id).catch(noop);
       }
     } finally {
       void this.importPendingPhotos();

@@ -59,3 +59,12 @@ it('reports the limit instead of opening the picker for a full zone', async () =
   expect(errors).toMatchObject([{ code: 'zone_photo_limit' }]);
   expect(phone.services.photoPicker.pickFromCamera).not.toHaveBeenCalled();
 });
+
+it('opens one picker on a double tap', async () => {
+  const phone = await launchOffline([draft]);
+  const { pickPhotos } = phone.getEditor(draft.id);
+
+  await Promise.all([pickPhotos(emptyZone.id, 'camera'), pickPhotos(emptyZone.id, 'camera')]);
+
+  expect(phone.services.photoPicker.pickFromCamera).toHaveBeenCalledTimes(1);
+});

@@ -1,7 +1,7 @@
 import { queryKeys } from './queryKeys';
 import { buildAccount, buildClient, USER_ID, WORKSPACE_ID } from '../../test-support/apiBuilders';
 import { createDeferred } from '../../test-support/deferred';
-import { createErrorResponse } from '../../test-support/fakeApi';
+import { createErrorResponse, failRequest } from '../../test-support/fakeApi';
 import { advanceTime, createPhone, launchOffline } from '../../test-support/fakePhone';
 import { buildDraft, buildSignedReport } from '../../test-support/localReportBuilders';
 import { storeLocalReports, TOKEN } from '../../test-support/phoneState';
@@ -81,7 +81,7 @@ describe('sign-out', () => {
     expect(request.headers.get('Authorization')).toBe(`Bearer ${TOKEN}`);
   });
 
-  it('clears the cached lists and images, a throttled write included', async () => {
+  it('clears the cached lists and files, a throttled write included', async () => {
     const phone = await launchOffline([]);
     phone.session.queryClient.setQueryData(queryKeys.clients(WORKSPACE_ID), [buildClient()]);
 
@@ -89,7 +89,7 @@ describe('sign-out', () => {
     await advanceTime(TEN_MINUTES_MS);
 
     expect([...phone.storage.items.keys()]).toEqual([]);
-    expect(phone.clearImageCache).toHaveBeenCalled();
+    expect(phone.services.clearFileCache).toHaveBeenCalled();
   });
 
   it("neither shows nor sends one user's reports in the next user's session", async () => {
@@ -119,6 +119,35 @@ describe('account deletion', () => {
 
     expect([...phone.storage.items.keys()]).toEqual([expect.not.stringContaining(USER_ID)]);
     expect(phone.photoFileStore.listFileNames()).toEqual(getFileNames(otherUserDraft));
+  });
+
+  it('erases the reports when only the response is lost', async () => {
+    const phone = createPhone();
+    await phone.launchSignedIn([buildDraft()]);
+    phone.api.setRoutes({
+      'DELETE /account': () => {
+        phone.api.setRoutes({ 'GET /account': unauthorized });
+        return failRequest();
+      },
+    });
+
+    await phone.sessionManager.deleteAccount(phone.session);
+
+    expect(phone.photoFileStore.listFileNames()).toEqual([]);
+  });
+
+  it.each([
+    ['valid', buildAccount()],
+    ['already revoked', unauthorized],
+  ])('erases nothing when the request is lost and the session is %s', async (_name, response) => {
+    const phone = createPhone();
+    const draft = buildDraft();
+    await phone.launchSignedIn([draft]);
+    phone.api.setRoutes({ 'DELETE /account': failRequest, 'GET /account': response });
+
+    await expect(phone.sessionManager.deleteAccount(phone.session)).rejects.toThrow();
+
+    expect(phone.photoFileStore.listFileNames()).toEqual(getFileNames(draft));
   });
 
   it('erases nothing when the server refuses', async () => {

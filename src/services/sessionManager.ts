@@ -103,7 +103,8 @@ export class SessionManager {
       await Promise.all([
         clearStoredSession(this.environment),
         userSession.queryPersistence.removeStoredCache(),
-        this.environment.clearImageCache(),
+        // A failure must not keep an account deletion from erasing the user's reports.
+        this.environment.clearFileCache().catch(noop),
       ]);
     } finally {
       this.setState({ status: 'signedOut' });

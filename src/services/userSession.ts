@@ -17,12 +17,11 @@ import type { IdGenerator } from '../utils/reportCreation';
 
 export interface SessionEnvironment extends Pick<
   AppServices,
-  'apiUrl' | 'tokenStore' | 'photoFileStore'
+  'apiUrl' | 'tokenStore' | 'photoFileStore' | 'clearFileCache'
 > {
   storage: KeyValueStorage;
   fetch: Fetch;
   createId: IdGenerator;
-  clearImageCache: () => Promise<unknown>;
 }
 
 /** All that belongs to one signed-in user. Nothing in it is shared with the next user. */

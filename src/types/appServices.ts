@@ -25,6 +25,8 @@ export interface StoredPhoto {
 
 /** Persistent image files. Store `fileName`, never a URI: iOS moves the directory on update. */
 export interface PhotoFileStore {
+  /** Moves the source out of the cache, so that `savePhoto` still finds it after a restart. */
+  retainSource(sourceUri: string, photoId: string): Promise<void>;
   /**
    * Stores an upright JPEG with a long edge of at most 2048 px, and its thumbnail.
    * Deletes the source; a repeated call for `photoId` returns the stored photo.
@@ -113,6 +115,8 @@ export interface AppServices {
   haptics: Haptics;
   links: Links;
   CameraPreview: ComponentType<CameraPreviewProps>;
+  /** Deletes the cached server images, the last shared PDF and the last picked logo. */
+  clearFileCache(): Promise<void>;
 }
 
 export type DeviceServices = Omit<AppServices, 'apiUrl' | 'termsUrl' | 'privacyUrl' | 'billing'>;

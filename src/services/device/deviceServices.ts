@@ -2,6 +2,7 @@ import { openURL } from 'expo-linking';
 
 import { cameraPermission } from './cameraPermission';
 import { CameraPreview } from './CameraPreview';
+import { clearFileCache } from './fileCache';
 import { haptics } from './haptics';
 import { createNetworkMonitor } from './networkMonitor';
 import { pdfSharing } from './pdfSharing';
@@ -25,5 +26,6 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
       },
     },
     CameraPreview,
+    clearFileCache,
   };
 }

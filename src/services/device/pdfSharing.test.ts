@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { pdfSharing } from './pdfSharing';
@@ -23,8 +23,8 @@ it('keeps only the last shared PDF', async () => {
 
   await pdfSharing.sharePdf(PDF_URL, 'second.pdf');
 
-  const files = new Directory(Paths.cache, 'shared-pdf').list();
-  expect(files.map((file) => file.name)).toEqual(['second.pdf']);
+  const sharedFiles = jest.mocked(shareAsync).mock.calls.map(([uri]) => new File(uri));
+  expect(sharedFiles.map((file) => file.exists)).toEqual([false, true]);
 });
 
 it('opens no share sheet when the download fails', async () => {

@@ -64,6 +64,17 @@ describe('savePhoto', () => {
     await store.savePhoto(sourceFile.uri, 'id');
 
     expect(sourceFile.exists).toBe(false);
+    expect(store.listFileNames().sort()).toEqual(['id.jpg', 'id.thumbnail.jpg']);
+  });
+
+  it('stores a retained source after the system has purged the cache', async () => {
+    const sourceUri = writeImageFile(CAMERA_SIZE).uri;
+    await store.retainSource(sourceUri, 'id');
+    Paths.cache.list().forEach((entry) => entry.delete());
+
+    const { fileName } = await createPhotoFileStore().savePhoto(sourceUri, 'id');
+
+    expect(store.hasFile(fileName)).toBe(true);
   });
 
   it('returns the stored photo when an import is repeated after a restart', async () => {
@@ -95,7 +106,13 @@ describe('savePhoto', () => {
 
     const imageRef = expect.objectContaining(CAMERA_SIZE);
     const sources = ImageManipulator.manipulate.mock.calls.flat();
-    expect(sources).toEqual([firstUri, imageRef, imageRef, secondUri, imageRef, imageRef]);
+    expect(sources).toEqual(
+      ['first', 'second'].flatMap((photoId) => [
+        expect.stringContaining(photoId),
+        imageRef,
+        imageRef,
+      ])
+    );
   });
 
   it('stores the next photo after a corrupt one', async () => {

@@ -19,10 +19,6 @@ async function writeJpeg(image: ImageRef, maxEdgePx: number, file: File): Promis
   return { width, height };
 }
 
-function deleteIfExists(file: File): void {
-  if (file.exists) file.delete();
-}
-
 export function createPhotoFileStore(): PhotoFileStore {
   // Not the cache directory, which the system purges when storage runs low.
   const directory = new Directory(Paths.document, 'photos');
@@ -31,6 +27,14 @@ export function createPhotoFileStore(): PhotoFileStore {
 
   // Decoding a library selection of 20 photos at once would exhaust the phone's memory.
   const enqueueTask = createSerialQueue();
+
+  /** Synchronous, so that two calls for one photo cannot overlap. */
+  function moveSource(sourceUri: string, photoId: string): File {
+    const cachedFile = new File(sourceUri);
+    const retainedFile = getFile(`${photoId}.source${cachedFile.extension}`);
+    if (cachedFile.exists) cachedFile.moveSync(retainedFile, { overwrite: true });
+    return retainedFile;
+  }
 
   async function savePhoto(sourceUri: string, photoId: string): Promise<StoredPhoto> {
     const fileNames = getPhotoFileNames(photoId);
@@ -44,15 +48,17 @@ export function createPhotoFileStore(): PhotoFileStore {
       }));
     }
 
-    const size = await withDecodedImage(sourceUri, async (image) => {
+    const sourceFile = moveSource(sourceUri, photoId);
+    const size = await withDecodedImage(sourceFile.uri, async (image) => {
       await writeJpeg(image, THUMBNAIL_EDGE_PX, getFile(fileNames.thumbnailFileName));
       return writeJpeg(image, MAX_PHOTO_EDGE_PX, photoFile);
     });
-    deleteIfExists(new File(sourceUri));
+    sourceFile.delete();
     return { ...fileNames, ...size };
   }
 
   return {
+    retainSource: async (sourceUri, photoId) => void moveSource(sourceUri, photoId),
     savePhoto: (sourceUri, photoId) => enqueueTask(() => savePhoto(sourceUri, photoId)),
     async downloadFile(url, fileName) {
       // Android streams into the destination, so an interrupted download leaves a partial file.
@@ -62,7 +68,10 @@ export function createPhotoFileStore(): PhotoFileStore {
     getUri: (fileName) => getFile(fileName).uri,
     hasFile: (fileName) => getFile(fileName).exists,
     listFileNames: () => directory.list().map((entry) => entry.name),
-    deleteFile: async (fileName) => deleteIfExists(getFile(fileName)),
+    async deleteFile(fileName) {
+      const file = getFile(fileName);
+      if (file.exists) file.delete();
+    },
     getUploadPart: getFile,
   };
 }

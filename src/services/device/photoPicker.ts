@@ -7,6 +7,7 @@ import {
   launchImageLibraryAsync,
 } from 'expo-image-picker';
 
+import { resetCacheDirectory } from './fileCache';
 import { encodeImage, withDecodedImage } from './imageEncoding';
 import { LOGO_EDGE_PX } from '../../constants/images';
 import type { CapturedPhoto, PhotoPicker } from '../../types/appServices';
@@ -51,9 +52,12 @@ export const photoPicker: PhotoPicker = {
     const result = await launchImageLibraryAsync();
     if (result.canceled) return null;
 
-    const logo = await withDecodedImage(result.assets[0].uri, (image) =>
+    const [{ uri }] = result.assets;
+    const logo = await withDecodedImage(uri, (image) =>
       encodeImage(image, LOGO_EDGE_PX, { format: SaveFormat.PNG })
-    );
-    return new File(logo.uri);
+    ).finally(() => new File(uri).delete());
+    const logoFile = new File(resetCacheDirectory('logo'), 'logo.png');
+    await new File(logo.uri).move(logoFile);
+    return logoFile;
   },
 };
