@@ -7,6 +7,7 @@ import { useUserSession } from '../contexts/SessionContext';
 import { createClient, deleteClient, updateClient } from '../services/clientService';
 import { queryKeys } from '../services/queryKeys';
 import type { ClientResponse } from '../types/api';
+import { removeItem } from '../utils/arrays';
 import { setClient } from '../utils/draftEdits';
 import type { ClientFormValues } from '../utils/validation';
 
@@ -22,7 +23,7 @@ export function useSaveClient(existingClientId?: string) {
     onSuccess: (savedClient) => {
       queryClient.setQueryData<ClientResponse[]>(queryKeys.clients(workspaceId), (clients = []) => [
         savedClient,
-        ...clients.filter((client) => client.id !== id),
+        ...removeItem(clients, id),
       ]);
       // A draft holds a copy of its client, and must not be sent to an address just corrected.
       for (const report of localReportStore.getReports()) {
@@ -31,6 +32,9 @@ export function useSaveClient(existingClientId?: string) {
         }
       }
     },
+    // After `client_exists`, the refetch brings the client that a colleague has added.
+    onSettled: () =>
+      void queryClient.invalidateQueries({ queryKey: queryKeys.clients(workspaceId) }),
   });
 }
 

@@ -6,6 +6,7 @@ import { useLocalReport } from './useLocalReports';
 import { useReportDetail } from './useReportDetail';
 import { useReportPages } from './useReportPages';
 import {
+  buildClient,
   buildDraft,
   buildReportDetail,
   buildSignature,
@@ -41,6 +42,25 @@ describe('useCreateLinkedDraft', () => {
     expect(getFileNames(draft)).toHaveLength(2);
     expect(services.photoFileStore.listFileNames()).toEqual(getFileNames(draft));
   });
+
+  it.each([
+    ['before', '2027-01-02T09:00:00.000Z', moveIn.client.email],
+    ['after', '2027-06-01T09:00:00.000Z', 'book@example.com'],
+  ])(
+    'picks the latest address when the book was edited %s the signing',
+    async (_order, updatedAt, expectedEmail) => {
+      const { getResult } = await renderHookWithProviders(useCreateLinkedDraft, {
+        routes: {
+          ...routes,
+          'GET /clients': [buildClient({ email: 'book@example.com', updatedAt })],
+        },
+      });
+
+      const draft = await act(() => getResult().mutateAsync(moveIn.id));
+
+      expect(draft.client.email).toBe(expectedEmail);
+    }
+  );
 
   it('works offline for a report that is still queued', async () => {
     const report = buildSignedReport();

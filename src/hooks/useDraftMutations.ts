@@ -8,8 +8,10 @@ import { useUserSession } from '../contexts/SessionContext';
 import { createLocalSnapshot, downloadSnapshot } from '../services/linkedReportService';
 import { confirmReport } from '../services/reportConfirmation';
 import { fetchReportDetail } from '../services/reportService';
+import { getClientsQueryOptions } from '../services/workspaceQueries';
 import type { Signature } from '../types/api';
 import type { DraftReport } from '../types/localReport';
+import { getCurrentClient } from '../utils/clientBook';
 import {
   createDraft,
   createLinkedDraft,
@@ -47,7 +49,7 @@ export function useCreateDraft() {
  */
 export function useCreateLinkedDraft() {
   const { photoFileStore } = useServices();
-  const { apiClient, localReportStore } = useUserSession();
+  const { apiClient, localReportStore, queryClient } = useUserSession();
   return useAddDraft(async (linkedReportId: string, context) => {
     const localReport = localReportStore.getReport(linkedReportId);
     if (localReport && localReport.status !== 'draft') {
@@ -63,7 +65,9 @@ export function useCreateLinkedDraft() {
       workspaceId: context.workspaceId,
     });
     const snapshot = await downloadSnapshot(photoFileStore, report, randomUUID);
-    const client = { ...report.client, id: report.client.id ?? randomUUID() };
+    const clients = await queryClient.query(getClientsQueryOptions(apiClient, context.workspaceId));
+    const signedClient = { ...report.client, id: report.client.id ?? randomUUID() };
+    const client = getCurrentClient(clients, signedClient, report.signedAt);
     return createLinkedDraft(snapshot, client, context);
   });
 }

@@ -17,7 +17,8 @@ export function useInvitationForm(onSent: () => void) {
   const form = useForm({ resolver: zodResolver(invitationSchema), defaultValues: { email: '' } });
   const isSeatLimitReached = isApiError(error, 'seat_limit_reached');
 
-  const submitForm = form.handleSubmit(({ email }) =>
+  const submitForm = form.handleSubmit(({ email }) => {
+    if (isPending) return;
     mutate(email, {
       onSuccess: () => {
         onSent();
@@ -26,8 +27,8 @@ export function useInvitationForm(onSent: () => void) {
       },
       // On a small phone, the seat prompt does not fit above the keyboard.
       onError: (refusal) => isApiError(refusal, 'seat_limit_reached') && Keyboard.dismiss(),
-    })
-  );
+    });
+  });
 
   return {
     control: form.control,

@@ -1,5 +1,6 @@
+import { emailSchema } from './validation';
 import type { ClientResponse } from '../types/api';
-import type { LocalReport } from '../types/localReport';
+import type { LocalReport, ReportClient } from '../types/localReport';
 
 export interface ClientBookEntry extends ClientResponse {
   /** The client exists only in a local report; the server creates it with that report. */
@@ -17,6 +18,34 @@ export function sortByLastUse<Client extends ClientResponse>(clients: Client[]):
     .map(({ client }) => client);
 }
 
+/** Matches by id or else by address, as the server does for a report's client. */
+export function findClientEntry<Entry extends ReportClient>(
+  entries: Entry[],
+  client: ReportClient
+): Entry | undefined {
+  return entries.find(({ id }) => id === client.id) ?? findClientByEmail(entries, client.email);
+}
+
+/** `typedEmail` may have capitals and surrounding spaces. */
+export function findClientByEmail<Entry extends ReportClient>(
+  entries: Entry[],
+  typedEmail: string,
+  excludedClientId?: string
+): Entry | undefined {
+  const expectedEmail = emailSchema.safeParse(typedEmail).data;
+  return entries.find(({ id, email }) => email === expectedEmail && id !== excludedClientId);
+}
+
+/** Returns a signed report's client, or its book entry if that was edited after the signing. */
+export function getCurrentClient(
+  clients: ClientResponse[],
+  signedClient: ReportClient,
+  signedAt: string
+): ReportClient {
+  const entry = findClientEntry(clients, signedClient);
+  return entry && Date.parse(entry.updatedAt) > Date.parse(signedAt) ? entry : signedClient;
+}
+
 /** Returns the server's clients and those of `localReports`, once each, most recently used first. */
 export function mergeClientBook(
   clients: ClientResponse[],
@@ -24,7 +53,7 @@ export function mergeClientBook(
 ): ClientBookEntry[] {
   const entries = clients.map((client) => ({ ...client, isLocal: false }));
   for (const { client, createdAt } of localReports) {
-    const entry = entries.find(({ id, email }) => id === client.id || email === client.email);
+    const entry = findClientEntry(entries, client);
     if (!entry) {
       entries.push({
         ...client,

@@ -1,3 +1,4 @@
+import { findClientEntry } from './clientBook';
 import type { ReportClient } from '../types/localReport';
 
 // Keeps "New client" on screen; the search reaches the other clients.
@@ -5,7 +6,7 @@ const RECENT_CLIENT_COUNT = 3;
 
 function includeClient(clients: ReportClient[], client: ReportClient | undefined): ReportClient[] {
   if (!client) return clients;
-  const entry = clients.find(({ id, email }) => id === client.id || email === client.email);
+  const entry = findClientEntry(clients, client);
   return entry ? clients.map((other) => (other === entry ? client : other)) : [client, ...clients];
 }
 

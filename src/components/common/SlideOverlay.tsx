@@ -81,7 +81,9 @@ export function SlideOverlay({
           className="flex-1 bg-black/55"
         />
       </Animated.View>
-      <Animated.View onAccessibilityEscape={onClose} style={[styles.content, contentStyle]}>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.content, !isVisible && styles.closingContent, contentStyle]}>
         {children}
       </Animated.View>
       {/* A modal covers the root's ToastHost. */}
@@ -92,4 +94,6 @@ export function SlideOverlay({
 
 const styles = StyleSheet.create({
   content: { flex: 1, pointerEvents: 'box-none' },
+  // The second tap of a double tap would repeat the action that closed the overlay.
+  closingContent: { pointerEvents: 'none' },
 });

@@ -25,14 +25,15 @@ export function AddAddressSheet({ isVisible, existingAddresses, onClose }: AddAd
     defaultValues: { address: '' },
   });
 
-  const submitForm = form.handleSubmit(({ address }) =>
+  const submitForm = form.handleSubmit(({ address }) => {
+    if (addition.isPending) return;
     addition.mutate(address, {
       onSuccess: () => {
         onClose();
         form.reset();
       },
-    })
-  );
+    });
+  });
 
   return (
     <Sheet

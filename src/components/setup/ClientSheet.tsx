@@ -5,7 +5,8 @@ import { Keyboard } from 'react-native';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useClients } from '../../hooks/useClients';
 import type { ReportClient } from '../../types/localReport';
-import { clientSchema, emailSchema } from '../../utils/validation';
+import { findClientByEmail } from '../../utils/clientBook';
+import { clientSchema } from '../../utils/validation';
 import { ClientFields } from '../clients/ClientFields';
 import { ExistingClientBanner } from '../clients/ExistingClientBanner';
 import { Button } from '../common/Button';
@@ -26,8 +27,8 @@ export function ClientSheet({ client, isNew, onSubmit, ...sheetProps }: ClientSh
     resolver: zodResolver(clientSchema),
     values: { name: client.name, email: client.email, phone: client.phone ?? '', notes: '' },
   });
-  const email = emailSchema.safeParse(useWatch({ control, name: 'email' })).data;
-  const existingClient = clients.find((entry) => entry.email === email && entry.id !== client.id);
+  const email = useWatch({ control, name: 'email' });
+  const existingClient = findClientByEmail(clients, email, client.id);
   const isInBook = clients.some(({ id, isLocal }) => id === client.id && !isLocal);
 
   const saveClient = handleSubmit((values) =>

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ClientFormScreen } from './ClientFormScreen';
-import { buildClient, buildDraft, renderScreen } from '../../../test-support';
+import { buildClient, buildDraft, createErrorResponse, renderScreen } from '../../../test-support';
 
 async function submitClient(name: string, email: string) {
   await fireEvent.changeText(screen.getByLabelText('Name'), name);
@@ -76,4 +76,17 @@ it("applies a corrected address to the client's draft", async () => {
 
   await screen.findByText('Client saved.');
   expect(getLocalReport(draft.id)?.client.email).toBe('c.laurent@example.com');
+});
+
+it('offers a client whom a colleague added after the book was cached', async () => {
+  const { api } = await renderScreen('ClientForm', ClientFormScreen);
+  await waitFor(() => expect(api.getRequests('GET /clients')).toHaveLength(1));
+  api.setRoutes({
+    'POST /clients': createErrorResponse(409, 'client_exists'),
+    'GET /clients': [buildClient()],
+  });
+
+  await submitClient('C. Laurent', 'camille@example.com');
+
+  expect(await screen.findByRole('button', { name: 'Open Camille Laurent' })).toBeOnTheScreen();
 });

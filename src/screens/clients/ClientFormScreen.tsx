@@ -9,7 +9,8 @@ import { useSaveClient } from '../../hooks/useClientMutations';
 import { useClients } from '../../hooks/useClients';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { ScreenProps } from '../../types/navigation';
-import { clientSchema, emailSchema } from '../../utils/validation';
+import { findClientByEmail } from '../../utils/clientBook';
+import { clientSchema } from '../../utils/validation';
 
 export function ClientFormScreen({ navigation, route }: ScreenProps<'ClientForm'>) {
   const clientId = route.params?.clientId;
@@ -26,11 +27,8 @@ export function ClientFormScreen({ navigation, route }: ScreenProps<'ClientForm'
     },
   });
   const submission = useFormSubmission(form, useSaveClient(clientId), t('clients.saved'));
-  const email = emailSchema.safeParse(useWatch({ control: form.control, name: 'email' })).data;
-  const existingClient =
-    !submission.isSaving &&
-    email !== client?.email &&
-    clients.find((entry) => entry.email === email);
+  const email = useWatch({ control: form.control, name: 'email' });
+  const existingClient = !submission.isSaving && findClientByEmail(clients, email, clientId);
 
   return (
     <FormScreen

@@ -31,6 +31,19 @@ describe('Resend in ReportDetailScreen', () => {
     expect(api.getRequests(SEND_ROUTE)[0].body).toEqual({ idempotencyKey: expect.any(String) });
   });
 
+  it('ignores a second tap while the sheet closes', async () => {
+    const { api } = await renderReportDetail();
+    await pressButton('Resend');
+    const confirmButton = screen.getByRole('button', { name: 'Resend to everyone' });
+    await fireEvent.press(confirmButton);
+    await screen.findByText('The report is on its way.');
+
+    await fireEvent.press(confirmButton);
+
+    await waitFor(() => expect(confirmButton).not.toBeOnTheScreen());
+    expect(api.getRequests(SEND_ROUTE)).toHaveLength(1);
+  });
+
   it('sends a corrected address trimmed and lowercased', async () => {
     const { api } = await renderReportDetail();
     await pressButton('Resend');
