@@ -94,7 +94,7 @@ test.describe('after an offline start', () => {
     const { name, email } = buildClient('Nadia Benali');
     await app.getButton('common.actions.newReport').click();
     await app.getField('capture.setup.subjectLabels.vehicle').fill('GH-482-KL');
-    await app.getRow('capture.client.new').click();
+    await app.getRow('clients.newClient').click();
     await app.getField('clients.fields.name').fill(name);
     await app.getField('clients.fields.email').fill(email);
     await app.getSheetButton('capture.client.add').click();

@@ -8,7 +8,7 @@ import { createSentReport, createSignedReport } from './support/reports';
 import { addExtraAddress, confirmAccountDeletion, openSettingsPage } from './support/settingsSteps';
 import { submitPassword } from './support/signInSteps';
 
-test('check 9: an uploaded logo appears on the first page of the PDF', async ({ app, user }) => {
+test('an uploaded logo appears on the first page of the PDF', async ({ app, user }) => {
   await openSettingsPage(app, user, 'company');
   await pickFiles(app.getButton('settings.company.addLogo'), [LOGO_PATH]);
   await expect(app.getText('settings.company.logoSaved')).toBeVisible();
@@ -19,7 +19,7 @@ test('check 9: an uploaded logo appears on the first page of the PDF', async ({ 
   expect(pdf.firstPageImageSizes).toEqual([{ width: 256, height: 256 }]);
 });
 
-test('check 11: after deletion, the same address signs in to an empty account', async ({
+test('after deletion, the same address signs in to an empty account', async ({
   page,
   app,
   user,

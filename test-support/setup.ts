@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
-import { Platform, ReactNativeVersion } from 'react-native';
+import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { FakeApi } from './fakeApi';
@@ -12,7 +12,7 @@ setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 Object.assign(globalThis, { WebSocket: FakeWebSocket });
 // The preset reports version 1000.0, for which React Navigation uses a deprecated API.
-const { major, minor, patch } = ReactNativeVersion;
+const { major, minor, patch } = jest.requireActual('react-native').ReactNativeVersion;
 Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // By default a query notifies its components on a timer, which fires outside `act`.

@@ -1,6 +1,6 @@
 import { API_URL } from './environment';
 
-export interface Credentials {
+interface Credentials {
   token?: string;
   workspaceId?: string;
 }

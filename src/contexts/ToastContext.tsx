@@ -14,7 +14,7 @@ import { useRequiredContext } from './useRequiredContext';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
-export interface Toast {
+interface Toast {
   message: string;
   tone?: 'success' | 'error' | 'info';
   action?: { label: string; onPress: () => void };

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useSession, useUserSession } from '../contexts/SessionContext';
-import { updateProfile } from '../services/accountService';
+import { setPassword, updateProfile } from '../services/accountService';
 import { queryKeys } from '../services/queryKeys';
 
 export function useUpdateProfile() {
@@ -9,6 +9,14 @@ export function useUpdateProfile() {
   return useMutation({
     mutationFn: (profile: { displayName: string }) => updateProfile(apiClient, profile),
     onSuccess: (account) => queryClient.setQueryData(queryKeys.account, account),
+  });
+}
+
+export function useSetPassword() {
+  const { apiClient, queryClient } = useUserSession();
+  return useMutation({
+    mutationFn: ({ password }: { password: string }) => setPassword(apiClient, password),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: queryKeys.account }),
   });
 }
 

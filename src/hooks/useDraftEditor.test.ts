@@ -7,6 +7,7 @@ import {
   buildCapturedPhoto,
   buildDraft,
   buildPhotos,
+  buildSignature,
   buildZone,
   renderHookWithProviders,
 } from '../../test-support';
@@ -72,4 +73,13 @@ it('tells the user when an edit cannot be saved', async () => {
   await act(() => editor.setZoneNote(zone.id, 'Scratch'));
 
   expect(await screen.findByText(/Could not save to this phone/)).toBeOnTheScreen();
+});
+
+it("keeps the author's signature when the author edits the draft afterwards", async () => {
+  const { editor, getLocalReport } = await renderEditor();
+  await act(() => editor.setAuthorSignature(buildSignature()));
+
+  await act(() => editor.setZoneNote(zone.id, 'Scratch'));
+
+  expect(getLocalReport(draft.id)?.authorSignature).toEqual(buildSignature());
 });

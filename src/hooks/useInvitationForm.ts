@@ -7,14 +7,14 @@ import { useInviteMember } from './useTeam';
 import { useTranslation } from '../contexts/LanguageContext';
 import { useToast } from '../contexts/ToastContext';
 import { isApiError } from '../utils/apiError';
-import { invitationSchema } from '../utils/team';
+import { emailFormSchema } from '../utils/validation';
 
 export function useInvitationForm(onSent: () => void) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
   const { mutate, error, isPending, reset } = useInviteMember();
-  const form = useForm({ resolver: zodResolver(invitationSchema), defaultValues: { email: '' } });
+  const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
   const isSeatLimitReached = isApiError(error, 'seat_limit_reached');
 
   const submitForm = form.handleSubmit(({ email }) => {

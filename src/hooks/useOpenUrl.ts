@@ -9,5 +9,5 @@ export function useOpenUrl(): (url: string) => Promise<void> {
   const { showToast } = useToast();
 
   return (url) =>
-    links.openUrl(url).catch(() => showToast({ message: t('settings.linkFailed'), tone: 'error' }));
+    links.openUrl(url).catch(() => showToast({ message: t('common.linkFailed'), tone: 'error' }));
 }

@@ -7,6 +7,7 @@ import {
   buildWorkspace,
   createErrorResponse,
   createFakeServices,
+  neverRespond,
   renderHookWithProviders,
   type RenderOptions,
 } from '../../test-support';
@@ -64,7 +65,7 @@ it.each([
 
 it('recovers a purchase that completed after the app was killed', async () => {
   const billing = createMockBilling();
-  billing.buy.mockReturnValue(new Promise(() => {}));
+  billing.buy.mockImplementation(neverRespond);
   billing.getEntitlements.mockResolvedValue([buildTransaction('pro')]);
   const killedApp = await launchApp({}, billing);
   await act(() => killedApp.getResult().purchase.mutate('pro'));

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '../contexts/AccountContext';
 import { useApiClient } from '../contexts/SessionContext';
-import { fetchReportAuthors } from '../services/historyService';
 import { queryKeys } from '../services/queryKeys';
+import { fetchReportAuthors } from '../services/reportService';
 import type { ReportAuthor } from '../types/api';
 
 /** The authors that a manager can filter by; empty for a member. */

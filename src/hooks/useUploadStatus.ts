@@ -15,7 +15,6 @@ function getUploadProgress(reports: LocalReport[]) {
   const totalPhotoCount = sendingReports.flatMap(getPhotos).length;
   return {
     sendingReportCount: sendingReports.length,
-    failedReportIds: reports.filter(({ status }) => status === 'failed').map(({ id }) => id),
     totalPhotoCount,
     uploadedPhotoCount: totalPhotoCount - sendingReports.flatMap(getPhotosToUpload).length,
   };

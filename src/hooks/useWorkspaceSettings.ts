@@ -11,7 +11,7 @@ import {
   fetchWorkspace,
   updateWorkspace,
   uploadLogo,
-} from '../services/settingsService';
+} from '../services/workspaceService';
 import type { WorkspaceResponse } from '../types/api';
 
 export function useWorkspaceSettings() {

@@ -24,3 +24,7 @@ it('interpolates a value with replacement patterns literally', () => {
     "Delete $& Sons $'?"
   );
 });
+
+it('has no breaking space inside French punctuation', () => {
+  expect(JSON.stringify(fr).match(/\S+ [?!:;»]|« \S+/g)).toBeNull();
+});

@@ -13,6 +13,10 @@ export function updateProfile(
   return readData(apiClient.PATCH('/account', { body: profile }));
 }
 
+export async function setPassword(apiClient: ApiClient, password: string): Promise<void> {
+  await apiClient.PUT('/account/password', { body: { password } });
+}
+
 function isSessionRevoked(apiClient: ApiClient): Promise<boolean> {
   return fetchAccount(apiClient).then(
     () => false,

@@ -11,6 +11,11 @@ function getClientParams({ id, workspaceId }: ClientReference) {
   return { header: getWorkspaceHeader(workspaceId), path: { client_id: id } };
 }
 
+export function fetchClients(apiClient: ApiClient, workspaceId: string): Promise<ClientResponse[]> {
+  const params = { header: getWorkspaceHeader(workspaceId) };
+  return readData(apiClient.GET('/clients', { params }));
+}
+
 export function createClient(
   apiClient: ApiClient,
   { id, workspaceId }: ClientReference,

@@ -1,5 +1,5 @@
 import { getWorkspaceHeader, readData, type ApiClient } from './apiClient';
-import type { DeliveryResponse, ReportDetail, ReportPage } from '../types/api';
+import type { DeliveryResponse, ReportAuthor, ReportDetail, ReportPage } from '../types/api';
 import type { SignedReport } from '../types/localReport';
 import { NetworkError } from '../utils/apiError';
 import type { ReportFilters } from '../utils/reportFilters';
@@ -72,4 +72,12 @@ export function fetchDeliveries(
 ): Promise<DeliveryResponse[]> {
   const params = getReportParams(report);
   return readData(apiClient.GET('/reports/{report_id}/deliveries', { params }));
+}
+
+export function fetchReportAuthors(
+  apiClient: ApiClient,
+  workspaceId: string
+): Promise<ReportAuthor[]> {
+  const params = { header: getWorkspaceHeader(workspaceId) };
+  return readData(apiClient.GET('/report-authors', { params }));
 }

@@ -1,9 +1,10 @@
 import { infiniteQueryOptions, queryOptions, type QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from './apiClient';
+import { fetchClients } from './clientService';
 import { queryKeys } from './queryKeys';
 import { fetchReportPage } from './reportService';
-import { fetchClients, fetchPlanStatus } from './workspaceService';
+import { fetchPlanStatus } from './workspaceService';
 import { MEDIA_LINK_REFRESH_INTERVAL_MS } from '../constants/limits';
 import { sortByLastUse } from '../utils/clientBook';
 import type { ReportFilters } from '../utils/reportFilters';

@@ -15,7 +15,6 @@ export type FailureReason = Schemas['FailureReason'];
 export type Language = Schemas['Language'];
 export type MediaLink = Schemas['MediaLink'];
 export type PhotoDetail = Schemas['PhotoDetail'];
-export type Plan = Schemas['Plan'];
 export type PlanStatus = Schemas['PlanStatus'];
 export type ReceivedInvitation = Schemas['ReceivedInvitation'];
 export type ReportAuthor = Schemas['ReportAuthor'];

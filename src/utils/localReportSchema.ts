@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { directionSchema, reportTypeSchema } from './captureSchemas';
 import { LOCAL_REPORT_SCHEMA_VERSION, type LocalReport } from '../types/localReport';
 
 const pointSchema = z.object({ x: z.number(), y: z.number() });
@@ -45,8 +46,8 @@ const reportFieldSchema = z.object({
 
 const reportHeaderSchema = z.object({
   id: z.string(),
-  type: z.enum(['vehicle', 'housing', 'free']),
-  direction: z.enum(['move_in', 'move_out']).nullable(),
+  type: reportTypeSchema,
+  direction: directionSchema.nullable(),
   subject: z.string(),
 });
 

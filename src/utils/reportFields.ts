@@ -1,10 +1,9 @@
+import { NO_BREAK_SPACE } from './text';
 import { FIELD_SUGGESTIONS, type FieldSuggestion } from '../constants/fieldSuggestions';
 import { en } from '../locales/en';
 import { fr } from '../locales/fr';
 import type { Language } from '../types/api';
 import type { DraftReport } from '../types/localReport';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 // Digits are formatted as text: a conversion to `number` would drop a reading's trailing zeros.
 const SEPARATORS = {

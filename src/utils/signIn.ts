@@ -1,11 +1,7 @@
 import { z } from 'zod';
 
-import { emailSchema } from './validation';
+import { SIGN_IN_CODE_LENGTH } from '../constants/limits';
 import type { TranslationKey } from '../locales';
-
-export const SIGN_IN_CODE_LENGTH = 6;
-
-export const emailFormSchema = z.object({ email: emailSchema });
 
 export const passwordFormSchema = z.object({
   password: z.string().min(1, 'auth.password.required' satisfies TranslationKey),

@@ -1,7 +1,6 @@
+import type { Stroke } from './strokes';
 import { MAX_SIGNATURE_POINTS } from '../constants/limits';
 import type { Signature } from '../types/api';
-
-type Stroke = Signature['strokes'][number];
 
 // A tap moves the finger by a few points, so a dot is any stroke smaller than this.
 const MIN_STROKE_EXTENT = 8;

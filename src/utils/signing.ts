@@ -1,4 +1,5 @@
 import { LocalError } from './localError';
+import { countPhotos } from './reportPhotos';
 import { isSignatureEmpty, normalizeSignature } from './signature';
 import { isBlank } from './text';
 import { emailSchema } from './validation';
@@ -15,9 +16,7 @@ export type SigningDetails = Pick<
 
 /** Returns what the draft lacks before it can be signed, in the order the user should fix it. */
 export function getMissingRequirements(draft: DraftReport): SigningRequirement[] {
-  const hasContent = draft.zones.some(
-    (zone) => zone.photos.length + zone.pendingPhotos.length > 0 || !isBlank(zone.note)
-  );
+  const hasContent = draft.zones.some((zone) => countPhotos([zone]) > 0 || !isBlank(zone.note));
   const requirements: [SigningRequirement, boolean][] = [
     ['zone', draft.zones.length > 0],
     ['content', hasContent],

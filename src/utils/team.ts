@@ -1,9 +1,4 @@
-import { z } from 'zod';
-
-import { emailSchema } from './validation';
 import type { TeamMember, TeamResponse } from '../types/api';
-
-export const invitationSchema = z.object({ email: emailSchema });
 
 /** A pending invitation holds a seat. */
 export function countUsedSeats({ members, invitations }: TeamResponse): number {

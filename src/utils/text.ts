@@ -15,6 +15,8 @@ const CHARACTER_EQUIVALENTS: Record<string, string> = {
   '’': "'",
 };
 
+export const NO_BREAK_SPACE = '\u00A0';
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
@@ -48,4 +50,13 @@ export function matchesSearch(searchText: string, values: (string | null)[]): bo
   return normalizeSearchText(searchText)
     .split(/[\s-]+/)
     .every((word) => text.includes(word));
+}
+
+/** Returns the first letters of the first and last words: "MP" for "Marc Petit". */
+export function getInitials(name: string): string {
+  const [firstWord, ...otherWords] = name.trim().split(/\s+/);
+  return [firstWord, ...otherWords.slice(-1)]
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
 }

@@ -39,6 +39,8 @@ export const emailSchema = createRequiredTextSchema(MAX_EMAIL_LENGTH, MESSAGE_KE
   .toLowerCase()
   .pipe(z.email(MESSAGE_KEYS.emailInvalid));
 
+export const emailFormSchema = z.object({ email: emailSchema });
+
 export const clientSchema = z.object({
   name: nameSchema,
   email: emailSchema,

@@ -15,7 +15,7 @@ export const scenarios: Scenario[] = [
       await openSetup({ app, user }, CLIENT_NAMES);
       await app.getField('capture.setup.subjectLabels.vehicle').fill('GH-482-KL');
       await page.getByRole('radio', { name: 'Camille Laurent' }).click();
-      await expect(app.getButton('capture.client.edit')).toBeVisible();
+      await expect(app.getButton('clients.editClient')).toBeVisible();
     },
   },
   {
@@ -62,7 +62,7 @@ export const scenarios: Scenario[] = [
     name: 'new-client',
     async showState({ app, user }) {
       await openSetup({ app, user });
-      await app.getRow('capture.client.new').click();
+      await app.getRow('clients.newClient').click();
       await expect(app.getButton('capture.client.add')).toBeVisible();
     },
   },
@@ -70,7 +70,7 @@ export const scenarios: Scenario[] = [
     name: 'existing-client',
     async showState({ app, user }) {
       await openSetup({ app, user }, CLIENT_NAMES);
-      await app.getRow('capture.client.new').click();
+      await app.getRow('clients.newClient').click();
       await app.getField('clients.fields.email').fill('Hugo@Example.com');
       await expect(app.getText('clients.existing.title')).toBeVisible();
     },
@@ -90,7 +90,7 @@ export const scenarios: Scenario[] = [
     async showState(context) {
       await openLocalReport(context, buildDraft());
       await chooseMenuAction(context, 'capture.editor.editDetails');
-      await expect(context.app.getButton('capture.client.edit')).toBeVisible();
+      await expect(context.app.getButton('clients.editClient')).toBeVisible();
     },
   },
 ];

@@ -111,7 +111,7 @@ export const scenarios: Scenario[] = [
       await openTeam(app, user);
       await expect(app.getText('team.members')).toBeVisible();
       await goOffline(page);
-      await expect(app.getText('settings.offline.title')).toBeVisible();
+      await expect(app.getText('common.offline.title')).toBeVisible();
     },
   },
   {

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import { TextInput, View } from 'react-native';
 
+import { SIGN_IN_CODE_LENGTH } from '../../constants/limits';
 import { useTranslation } from '../../contexts/LanguageContext';
-import { parseSignInCode, SIGN_IN_CODE_LENGTH } from '../../utils/signIn';
+import { parseSignInCode } from '../../utils/signIn';
 import { Text } from '../common/Text';
 
 interface CodeFieldProps {

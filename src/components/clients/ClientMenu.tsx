@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useDeleteClient } from '../../hooks/useClientMutations';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useSheet } from '../../hooks/useSheet';
 import type { ClientResponse } from '../../types/api';
 import { ActionSheet } from '../common/ActionSheet';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -20,8 +20,7 @@ export function ClientMenu({ client }: ClientMenuProps) {
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
   const deletion = useDeleteClient(client.id);
-  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'deletion' | null>(null);
-  const closeSheet = () => setVisibleSheet(null);
+  const { target: sheetName, isVisible, openSheet, closeSheet } = useSheet<'menu' | 'deletion'>();
 
   function deleteClient() {
     deletion.mutate(undefined, {
@@ -38,10 +37,10 @@ export function ClientMenu({ client }: ClientMenuProps) {
       <IconButton
         icon="ellipsis-horizontal"
         label={t('common.actions.more')}
-        onPress={() => setVisibleSheet('menu')}
+        onPress={() => openSheet('menu')}
       />
       <ActionSheet
-        isVisible={visibleSheet === 'menu'}
+        isVisible={isVisible && sheetName === 'menu'}
         title={client.name}
         actions={[
           {
@@ -53,13 +52,13 @@ export function ClientMenu({ client }: ClientMenuProps) {
             label: t('clients.deletion.action'),
             icon: 'trash-outline',
             isDestructive: true,
-            onPress: () => setVisibleSheet('deletion'),
+            onPress: () => openSheet('deletion'),
           },
         ]}
         onClose={closeSheet}
       />
       <ConfirmSheet
-        isVisible={visibleSheet === 'deletion'}
+        isVisible={isVisible && sheetName === 'deletion'}
         title={t('clients.deletion.title', { name: client.name })}
         message={t('clients.deletion.message')}
         confirmLabel={t('common.actions.delete')}

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Text } from './Text';
-import { getInitials } from '../../utils/initials';
+import { getInitials } from '../../utils/text';
 
 const SIZE_STYLES = {
   small: { sizeClass: 'h-11 w-11', textVariant: 'body' },

@@ -27,8 +27,6 @@ interface ButtonProps {
   trailingIcon?: IconName;
   disabled?: boolean;
   isBusy?: boolean;
-  /** Replaces `label` for screen readers. */
-  accessibilityLabel?: string;
   className?: string;
 }
 
@@ -41,7 +39,6 @@ export function Button({
   trailingIcon,
   disabled = false,
   isBusy = false,
-  accessibilityLabel = label,
   className,
 }: ButtonProps) {
   const disabledAppearance = variant === 'ghost' ? 'disabledGhost' : 'disabled';
@@ -53,7 +50,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => onPress()}

@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from './Icon';
 
-export interface MediaSource {
+interface MediaSource {
   uri: string;
   /** The media key of a server image: its signed link changes, its bytes do not. */
   cacheKey?: string;

@@ -11,8 +11,8 @@ export function OfflineNotice() {
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
-      title={t('settings.offline.title')}
-      message={t('settings.offline.message')}
+      title={t('common.offline.title')}
+      message={t('common.offline.message')}
     />
   );
 }

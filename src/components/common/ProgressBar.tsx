@@ -2,7 +2,6 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 const VARIANT_CLASSES = {
-  default: { trackClass: 'bg-border', fillClass: 'bg-primary' },
   onTint: { trackClass: 'bg-surface', fillClass: 'bg-primary' },
   onGradient: { trackClass: 'bg-ink/40', fillClass: 'bg-accent' },
 };
@@ -11,10 +10,10 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   fraction: number;
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant: keyof typeof VARIANT_CLASSES;
 }
 
-export function ProgressBar({ label, fraction, variant = 'default' }: ProgressBarProps) {
+export function ProgressBar({ label, fraction, variant }: ProgressBarProps) {
   const { trackClass, fillClass } = VARIANT_CLASSES[variant];
   const percentage = Math.round(Math.min(fraction, 1) * 100);
 

@@ -21,7 +21,6 @@ interface ScreenHeaderProps {
   variant?: keyof typeof VARIANT_STYLES;
   /** One IconButton. */
   trailing?: ReactNode;
-  onBack?: () => void;
 }
 
 export function ScreenHeader({
@@ -30,7 +29,6 @@ export function ScreenHeader({
   step,
   variant = 'default',
   trailing,
-  onBack,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -46,7 +44,7 @@ export function ScreenHeader({
           size={26}
           color={color}
           label={t(`common.actions.${action}`)}
-          onPress={onBack ?? navigation.goBack}
+          onPress={navigation.goBack}
         />
         <View className="flex-1">
           <Text

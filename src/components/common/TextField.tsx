@@ -20,7 +20,6 @@ export const EMAIL_INPUT_PROPS = {
 
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'onFocus'> {
   label: string;
-  isLabelHidden?: boolean;
   hint?: string;
   errorMessage?: string;
   /** Stops input at this length and shows a counter near it. */
@@ -30,7 +29,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'onFo
 
 export function TextField({
   label,
-  isLabelHidden = false,
   hint,
   errorMessage,
   maxCodePoints = Infinity,
@@ -54,11 +52,9 @@ export function TextField({
 
   return (
     <View className={clsx('gap-1.5', className)}>
-      {!isLabelHidden && (
-        <Text aria-hidden variant="label" color="muted">
-          {label}
-        </Text>
-      )}
+      <Text aria-hidden variant="label" color="muted">
+        {label}
+      </Text>
       <View
         className={clsx(
           'flex-row items-center rounded-input border bg-surface',

@@ -1,11 +1,10 @@
 import { REPORT_TYPE_ICONS } from '../../constants/appearances';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useReportAuthors } from '../../hooks/useReportAuthors';
+import { reportTypeSchema } from '../../utils/captureSchemas';
 import type { ReportFilters } from '../../utils/reportFilters';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
-
-const REPORT_TYPES = ['vehicle', 'housing', 'free'] as const;
 
 interface FilterChipsProps {
   filters: ReportFilters;
@@ -38,7 +37,7 @@ export function FilterChips({ filters, onFiltersChange }: FilterChipsProps) {
         isSelected={!filters.type}
         onPress={() => onFiltersChange({ ...filters, type: undefined })}
       />
-      {REPORT_TYPES.map((type) => (
+      {reportTypeSchema.options.map((type) => (
         <Chip
           key={type}
           label={t(`common.reportTypes.${type}`)}

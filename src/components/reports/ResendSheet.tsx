@@ -8,15 +8,13 @@ import { useDeliveries } from '../../hooks/useReportDetail';
 import { useResendReport } from '../../hooks/useResendReport';
 import type { LockedReport } from '../../types/reportContent';
 import { findClientDelivery } from '../../utils/sendState';
-import { clientSchema } from '../../utils/validation';
+import { emailFormSchema } from '../../utils/validation';
 import { Button } from '../common/Button';
 import { FormField } from '../common/FormField';
 import { InlineError } from '../common/InlineError';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { EMAIL_INPUT_PROPS } from '../common/TextField';
-
-const resendSchema = clientSchema.pick({ email: true });
 
 interface ResendSheetProps {
   report: LockedReport;
@@ -32,9 +30,9 @@ export function ResendSheet({ report, isVisible, onClose }: ResendSheetProps) {
   const deliveries = useDeliveries(report.id).data ?? [];
   // An earlier correction changed the delivery, not the report.
   const currentEmail = (findClientDelivery(deliveries) ?? report.client).email;
-  const form = useForm({ resolver: zodResolver(resendSchema), values: { email: currentEmail } });
+  const form = useForm({ resolver: zodResolver(emailFormSchema), values: { email: currentEmail } });
   const formValues = useWatch({ control: form.control });
-  const isCorrected = resendSchema.safeParse(formValues).data?.email !== currentEmail;
+  const isCorrected = emailFormSchema.safeParse(formValues).data?.email !== currentEmail;
 
   const submitForm = form.handleSubmit(({ email }) =>
     resend.mutate(

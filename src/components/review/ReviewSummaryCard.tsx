@@ -5,10 +5,9 @@ import { useDraft } from '../../hooks/useLocalReports';
 import { formatDate } from '../../utils/dates';
 import { getReportKindLabel, getStageLabels } from '../../utils/reportStages';
 import { summarizeDraft } from '../../utils/review';
+import { NO_BREAK_SPACE } from '../../utils/text';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface ReviewSummaryCardProps {
   reportId: string;

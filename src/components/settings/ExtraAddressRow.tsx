@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useToast } from '../../contexts/ToastContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useAddExtraAddress, useRemoveExtraAddress } from '../../hooks/useWorkspaceSettings';
 import { IconButton } from '../common/IconButton';
 import { IconCircle } from '../common/IconCircle';
@@ -16,13 +16,9 @@ interface ExtraAddressRowProps {
 export function ExtraAddressRow({ address }: ExtraAddressRowProps) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const addition = useAddExtraAddress();
   const removal = useRemoveExtraAddress();
-
-  function showError(error: unknown) {
-    showToast({ message: getErrorMessage(error), tone: 'error' });
-  }
 
   function offerUndo() {
     showToast({
@@ -30,13 +26,13 @@ export function ExtraAddressRow({ address }: ExtraAddressRowProps) {
       tone: 'info',
       action: {
         label: t('common.actions.undo'),
-        onPress: () => addition.mutateAsync(address).catch(showError),
+        onPress: () => addition.mutateAsync(address).catch(showErrorToast),
       },
     });
   }
 
   // Removal unmounts this row, which cancels the callbacks of `mutate` but not a promise.
-  const removeAddress = () => removal.mutateAsync(address).then(offerUndo, showError);
+  const removeAddress = () => removal.mutateAsync(address).then(offerUndo, showErrorToast);
 
   return (
     <ListRow

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useLogoLink } from '../../hooks/useWorkspaceSettings';
+import { toMediaSource } from '../../utils/mediaSource';
 import { GradientFill } from '../common/GradientFill';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -22,7 +23,7 @@ function LogoImage({ logoKey }: LogoImageProps) {
 
   return (
     <Image
-      source={{ uri: link.url, cacheKey: logoKey }}
+      source={toMediaSource(link)}
       accessible
       accessibilityLabel={t('settings.company.logo')}
       contentFit="contain"

@@ -5,6 +5,7 @@ import { useTranslation } from '../../contexts/LanguageContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useDeleteLogo, useUploadLogo } from '../../hooks/useWorkspaceSettings';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -19,6 +20,7 @@ export function LogoActions({ hasLogo }: LogoActionsProps) {
   const { photoPicker } = useServices();
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const upload = useUploadLogo();
   const deletion = useDeleteLogo();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -31,7 +33,7 @@ export function LogoActions({ hasLogo }: LogoActionsProps) {
 
     upload.mutate(logo, {
       onSuccess: () => showToast({ message: t('settings.company.logoSaved'), tone: 'success' }),
-      onError: (error) => showToast({ message: getErrorMessage(error), tone: 'error' }),
+      onError: showErrorToast,
     });
   }
 

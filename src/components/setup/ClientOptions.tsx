@@ -37,7 +37,7 @@ export function ClientOption({ client, isSelected, onSelect, onEdit }: ClientOpt
           icon="create-outline"
           size={22}
           color="muted"
-          label={t('capture.client.edit')}
+          label={t('clients.editClient')}
           onPress={onEdit}
           className="-mr-2.5"
         />

@@ -102,7 +102,7 @@ export function ClientPicker({ value, isMissing = false, onChange }: ClientPicke
           </Text>
         )}
         <ListRow
-          title={t('capture.client.new')}
+          title={t('clients.newClient')}
           titleColor="primary"
           leading={
             <View className="w-11 items-center">

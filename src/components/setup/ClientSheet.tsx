@@ -38,7 +38,7 @@ export function ClientSheet({ client, isNew, onSubmit, ...sheetProps }: ClientSh
   return (
     <Sheet
       {...sheetProps}
-      title={t(isNew ? 'capture.client.new' : 'capture.client.edit')}
+      title={t(isNew ? 'clients.newClient' : 'clients.editClient')}
       footer={
         existingClient ? (
           <ExistingClientBanner

@@ -1,9 +1,8 @@
-import { useState } from 'react';
-
 import { MemberRow } from './MemberRow';
 import { SentInvitationRow } from './SentInvitationRow';
 import { TeamChangeSheet } from './TeamChangeSheet';
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useSheet } from '../../hooks/useSheet';
 import type { TeamChange } from '../../hooks/useTeam';
 import type { TeamResponse } from '../../types/api';
 import { countUsedSeats } from '../../utils/team';
@@ -18,16 +17,14 @@ interface TeamRosterProps {
 
 export function TeamRoster({ team }: TeamRosterProps) {
   const { t } = useTranslation();
-  // The change outlives `isVisible`, so that the sheet keeps its text while it slides out.
-  const [confirmation, setConfirmation] = useState<{ change: TeamChange; isVisible: boolean }>();
-  const requestChange = (change: TeamChange) => setConfirmation({ change, isVisible: true });
+  const { target: change, isVisible, openSheet, closeSheet } = useSheet<TeamChange>();
 
   return (
     <>
       <Section title={t('team.members')}>
         <ListCard>
           {team.members.map((member) => (
-            <MemberRow key={member.id} member={member} onChangeRequest={requestChange} />
+            <MemberRow key={member.id} member={member} onChangeRequest={openSheet} />
           ))}
         </ListCard>
       </Section>
@@ -38,7 +35,7 @@ export function TeamRoster({ team }: TeamRosterProps) {
               <SentInvitationRow
                 key={invitation.id}
                 invitation={invitation}
-                onChangeRequest={requestChange}
+                onChangeRequest={openSheet}
               />
             ))}
           </ListCard>
@@ -51,12 +48,7 @@ export function TeamRoster({ team }: TeamRosterProps) {
           message={t('team.firstInvitation.message')}
         />
       )}
-      {confirmation && (
-        <TeamChangeSheet
-          {...confirmation}
-          onClose={() => setConfirmation({ ...confirmation, isVisible: false })}
-        />
-      )}
+      {change && <TeamChangeSheet change={change} isVisible={isVisible} onClose={closeSheet} />}
     </>
   );
 }

@@ -41,7 +41,7 @@ export function EarlierZoneCard(zoneReference: ZoneReference) {
         </Text>
         {linkedZone.condition && <ConditionBadge condition={linkedZone.condition} />}
         {!isZoneInspected(linkedZone) && (
-          <Badge tone="muted" label={t('capture.earlier.notInspected')} />
+          <Badge tone="muted" label={t('reports.zone.notInspected')} />
         )}
       </View>
       {linkedZone.photos.length > 0 && (

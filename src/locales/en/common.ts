@@ -45,6 +45,11 @@ export const common = {
   step: 'Step %{step} of %{stepCount}',
   loading: 'Loading',
   loadFailed: 'We could not load this',
+  linkFailed: 'No app on this phone can open this link.',
+  offline: {
+    title: 'You are offline',
+    message: 'These changes need a connection.',
+  },
   discardChanges: {
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',

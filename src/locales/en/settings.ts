@@ -3,11 +3,6 @@ export const settings = {
   terms: 'Terms of use',
   privacy: 'Privacy policy',
   version: 'Version %{version} · Hosted in the EU',
-  linkFailed: 'No app on this phone can open this link.',
-  offline: {
-    title: 'You are offline',
-    message: 'These changes need a connection.',
-  },
   profile: {
     title: 'Profile',
     addName: 'Add your name',

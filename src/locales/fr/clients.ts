@@ -44,7 +44,7 @@ export const clients: Translations['clients'] = {
   },
   deletion: {
     action: 'Supprimer le client',
-    title: 'Supprimer %{name} ?',
+    title: 'Supprimer %{name} ?',
     message: 'Ce client quitte votre carnet. Ses états des lieux restent dans l’historique.',
     done: 'Client supprimé.',
   },

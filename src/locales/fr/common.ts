@@ -47,8 +47,13 @@ export const common: Translations['common'] = {
   step: 'Étape %{step} sur %{stepCount}',
   loading: 'Chargement',
   loadFailed: 'Chargement impossible',
+  linkFailed: 'Aucune application de ce téléphone ne peut ouvrir ce lien.',
+  offline: {
+    title: 'Vous êtes hors ligne',
+    message: 'Ces modifications nécessitent une connexion.',
+  },
   discardChanges: {
-    title: 'Abandonner vos modifications ?',
+    title: 'Abandonner vos modifications ?',
     message: 'Votre saisie n’a pas été enregistrée.',
     confirm: 'Abandonner',
   },

@@ -43,7 +43,7 @@ export const history: Translations['history'] = {
     },
     sending: { one: 'Envoi d’un état des lieux', other: 'Envoi de %{count} états des lieux' },
     keepOpen: 'Gardez l’application ouverte.',
-    progress: 'Photos envoyées : %{uploaded} sur %{total}.',
+    progress: 'Photos envoyées : %{uploaded} sur %{total}.',
     failed: { one: '1 envoi a échoué', other: '%{count} envois ont échoué' },
     failedMessage: 'Rien n’est perdu.',
     openFailed: 'Voir',

@@ -5,11 +5,6 @@ export const settings: Translations['settings'] = {
   terms: 'Conditions d’utilisation',
   privacy: 'Confidentialité',
   version: 'Version %{version} · Hébergé dans l’UE',
-  linkFailed: 'Aucune application de ce téléphone ne peut ouvrir ce lien.',
-  offline: {
-    title: 'Vous êtes hors ligne',
-    message: 'Ces modifications nécessitent une connexion.',
-  },
   profile: {
     title: 'Profil',
     addName: 'Ajoutez votre nom',

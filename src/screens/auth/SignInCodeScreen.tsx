@@ -7,13 +7,13 @@ import { Button } from '../../components/common/Button';
 import { InlineError } from '../../components/common/InlineError';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { SIGN_IN_CODE_LENGTH } from '../../constants/limits';
 import { useTranslation } from '../../contexts/LanguageContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRequestCode, useVerifyCredentials } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
 import { ApiError } from '../../utils/apiError';
-import { SIGN_IN_CODE_LENGTH } from '../../utils/signIn';
 
 export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'>) {
   const { email } = route.params;

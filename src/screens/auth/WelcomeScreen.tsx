@@ -13,7 +13,7 @@ import { useTranslation } from '../../contexts/LanguageContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRequestCode } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
-import { emailFormSchema } from '../../utils/signIn';
+import { emailFormSchema } from '../../utils/validation';
 
 // Keeps Continue visible between the focused field and the keyboard.
 const KEYBOARD_CLEARANCE = 124;

@@ -1,13 +1,19 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { PlansScreen } from './PlansScreen';
-import { createErrorResponse, createFakeServices, renderScreen } from '../../../test-support';
+import {
+  createErrorResponse,
+  createFakeServices,
+  neverRespond,
+  renderScreen,
+} from '../../../test-support';
 import {
   buildTransaction,
   createMockBilling,
   ESSENTIAL_STATUS,
   PRO_STATUS,
 } from '../../../test-support/planBuilders';
+import { pressButton } from '../../../test-support/pressButton';
 import type { RootStackParamList } from '../../types/navigation';
 
 const PURCHASE_LABEL = 'Get Essential · €14.99 a month';
@@ -21,10 +27,6 @@ async function renderPlans(params?: RootStackParamList['Plans']) {
   });
   await screen.findByRole('button', { name: /€/ });
   return { ...rendered, billing };
-}
-
-function pressButton(name: string) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 it('submits the transaction and shows the plan that the server returns', async () => {
@@ -71,7 +73,7 @@ it('explains a failed payment', async () => {
 
 it('blocks other store calls while a purchase is in progress', async () => {
   const { billing } = await renderPlans();
-  billing.buy.mockReturnValue(new Promise(() => {}));
+  billing.buy.mockImplementation(neverRespond);
 
   await pressButton(PURCHASE_LABEL);
 

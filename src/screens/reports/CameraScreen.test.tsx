@@ -13,6 +13,7 @@ import {
   createFakeServices,
   renderScreen,
 } from '../../../test-support';
+import { pressButton } from '../../../test-support/pressButton';
 import type {
   CameraPermissionStatus,
   CameraPreviewProps,
@@ -57,10 +58,6 @@ async function renderReadyCamera(overrides: Partial<DraftReport> = {}) {
   const rendered = await renderCamera(overrides, 'granted');
   await fireEvent(await screen.findByTestId('preview'), 'ready');
   return rendered;
-}
-
-function pressButton(name: string) {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 /** Returns the function that completes the capture. */

@@ -79,9 +79,13 @@ describe('zone list', () => {
   ])('reorders through the %s accessibility action', async (actionName, zoneName) => {
     const { getZoneNames } = await renderEditor();
 
-    await fireEvent(screen.getByText(zoneName), 'accessibilityAction', {
-      nativeEvent: { actionName },
-    });
+    await fireEvent(
+      screen.getByRole('button', { name: new RegExp(zoneName) }),
+      'accessibilityAction',
+      {
+        nativeEvent: { actionName },
+      }
+    );
 
     expect(getZoneNames()).toEqual(['Rear', 'Front']);
   });

@@ -2,14 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CompanySettingsScreen } from './CompanySettingsScreen';
 import { createErrorResponse, neverRespond, renderScreen } from '../../../test-support';
+import { pressButton } from '../../../test-support/pressButton';
 import { createSettingsRoutes } from '../../../test-support/settingsRoutes';
 
 function renderCompany(routes = createSettingsRoutes()) {
   return renderScreen('CompanySettings', CompanySettingsScreen, { routes });
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('shows a skeleton while loading', async () => {

@@ -7,8 +7,8 @@ import { IconCircle } from '../../components/common/IconCircle';
 import { SettingsIntro } from '../../components/settings/SettingsIntro';
 import { useAccount } from '../../contexts/AccountContext';
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useSetPassword } from '../../hooks/useAccountMutations';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useSetPassword } from '../../hooks/useSetPassword';
 import { newPasswordSchema } from '../../utils/settingsSchemas';
 
 export function PasswordSettingsScreen() {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { TeamScreen } from './TeamScreen';
 import {
@@ -9,6 +9,7 @@ import {
   renderScreen,
 } from '../../../test-support';
 import { buildTeam, TEAM_MEMBER, TEAM_OWNER } from '../../../test-support/planBuilders';
+import { pressButton } from '../../../test-support/pressButton';
 
 const INVITATION = {
   id: 'invitation-1',
@@ -18,10 +19,6 @@ const INVITATION = {
 
 function renderTeam(team = buildTeam()) {
   return renderScreen('Team', TeamScreen, { routes: { 'GET /team': team } });
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function chooseMemberAction(label: string) {
