@@ -64,6 +64,11 @@ export function SlideOverlay({
     };
   });
 
+  function handleBackdropPress() {
+    // During the transition, a press is the second half of a double tap.
+    if (progress.get() === 1) onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -77,7 +82,7 @@ export function SlideOverlay({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => onClose()}
+          onPress={handleBackdropPress}
           className="flex-1 bg-black/55"
         />
       </Animated.View>

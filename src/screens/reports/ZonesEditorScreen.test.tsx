@@ -28,6 +28,11 @@ async function renderEditor(overrides: Partial<DraftReport> = {}, services = cre
   return { ...rendered, getZones, getZoneNames: () => getZones()?.map(({ name }) => name) };
 }
 
+// React Native warns once that react-native-draggable-flatlist uses InteractionManager.
+beforeAll(() => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+});
+
 describe('zone list', () => {
   it.each([320, 390])(
     'describes a zone’s photos, note and condition at width %i',
