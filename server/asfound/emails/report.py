@@ -24,7 +24,7 @@ class ReportText:
 
 REPORT_TEXTS = {
     Language.EN: ReportText(
-        subject="Condition report: {subject}, {date} ({issuer_name})",
+        subject="{title}: {subject}, {date} ({issuer_name})",
         introduction=(
             "Here is the condition report from {issuer_name}, signed by {signer_name} on {date}. "
             "The attached PDF is the signed copy: please keep it."
@@ -38,7 +38,7 @@ REPORT_TEXTS = {
         footnote="A question about this report? Reply to this e-mail to reach {author_name}.",
     ),
     Language.FR: ReportText(
-        subject="État des lieux : {subject}, {date} ({issuer_name})",
+        subject="{title} : {subject}, {date} ({issuer_name})",
         introduction=(
             "Voici l’état des lieux établi par {issuer_name} et signé par {signer_name} le {date}. "
             "Le PDF joint est l’exemplaire signé\u00a0: pensez à le conserver."
@@ -64,6 +64,7 @@ def build_report_message(
     text = REPORT_TEXTS[document.language]
     dates = DateFormatter(document.language, document.time_zone)
     values = {
+        "title": get_report_title(document),
         "subject": document.subject,
         "issuer_name": document.issuer_name,
         "author_name": document.author_name,
@@ -83,7 +84,7 @@ def build_report_message(
         language=document.language,
         text=text,
         document=document,
-        report_title=get_report_title(document),
+        report_title=values["title"],
         introduction=text.introduction.format_map(values),
         details=[
             (text.client, document.client_name),

@@ -24,6 +24,12 @@ class ZonePair:
     current: NumberedZone | None
 
     @property
+    def is_renamed(self) -> bool:
+        if self.earlier is None or self.current is None:
+            return False
+        return self.earlier.zone.name != self.current.zone.name
+
+    @property
     def has_condition_degraded(self) -> bool:
         """False unless both conditions were recorded: no condition is assumed."""
         earlier_condition = self.earlier.zone.condition if self.earlier else None

@@ -27,9 +27,10 @@ def format_report_reference(report_id: UUID) -> str:
 def build_pdf_file_name(
     *, subject: str, signed_at: datetime, time_zone: str, language: Language
 ) -> str:
-    """Return a name such as `Condition-report_GH-482-KL_2027-01-09.pdf`."""
-    signing_date = signed_at.astimezone(ZoneInfo(time_zone)).date()
-    parts = (FILE_NAME_PREFIXES[language], _slugify_subject(subject), signing_date.isoformat())
+    """Return a name such as `Condition-report_GH-482-KL_2027-01-09_09h41.pdf`."""
+    # The time distinguishes a handover from its return on the same day.
+    signing_time = signed_at.astimezone(ZoneInfo(time_zone)).strftime("%Y-%m-%d_%Hh%M")
+    parts = (FILE_NAME_PREFIXES[language], _slugify_subject(subject), signing_time)
     return "_".join(part for part in parts if part) + ".pdf"
 
 

@@ -53,7 +53,9 @@ def test_pdf_link_downloads_under_the_file_name(http_client, sent_report_id):
 
     response = http_client.get(http_client.get(f"/media/{pdf_key}/link").json()["url"])
 
-    assert "Condition-report_GH-482-KL_2027-01-09.pdf" in response.headers["Content-Disposition"]
+    assert (
+        "Condition-report_GH-482-KL_2027-01-09_09h41.pdf" in response.headers["Content-Disposition"]
+    )
 
 
 def test_detail_has_a_preview_of_each_page(http_client, sent_report_id):

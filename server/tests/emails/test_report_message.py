@@ -22,8 +22,8 @@ def build_message(**overrides):
 @pytest.mark.parametrize(
     ("language", "expected_subject"),
     [
-        (Language.EN, "Condition report: GH-482-KL, 9 January 2027 (Rhône Location)"),
-        (Language.FR, "État des lieux : GH-482-KL, 9 janvier 2027 (Rhône Location)"),
+        (Language.EN, "Vehicle condition report: GH-482-KL, 9 January 2027 (Rhône Location)"),
+        (Language.FR, "État des lieux du véhicule : GH-482-KL, 9 janvier 2027 (Rhône Location)"),
     ],
 )
 def test_subject_names_report_subject_date_and_company(language, expected_subject):
@@ -41,7 +41,7 @@ def test_uses_given_message_id():
 def test_attaches_pdf_under_readable_file_name():
     [attachment] = build_message(subject="Łódź 车门").iter_attachments()
 
-    assert attachment.get_filename() == "Condition-report_Łódź-车门_2027-01-09.pdf"
+    assert attachment.get_filename() == "Condition-report_Łódź-车门_2027-01-09_09h41.pdf"
     assert (attachment.get_content_type(), attachment.get_content()) == (
         "application/pdf",
         b"%PDF-1.7",

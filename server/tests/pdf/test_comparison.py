@@ -44,7 +44,7 @@ def move_out_pdf():
         "1. Open kitchen Worse",
         "2. Balcony Added",
         "Garage Removed",
-        "MOVE-IN · 3 Feb 2025",
+        "MOVE-IN · 3 Feb 2025 · Kitchen",
         "New oven",
         "Keys 1 Move-in: 2",
         "Move-in · Photo 2.1",

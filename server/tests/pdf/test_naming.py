@@ -32,16 +32,19 @@ def test_similar_ids_have_distinct_references():
         ("Łódź Αθήνα باب 车门 🚗", "Łódź-Αθήνα-باب-车门-🚗"),
     ],
 )
-def test_file_name_holds_subject_and_date(subject, expected_slug):
-    assert build_file_name(subject) == f"Condition-report_{expected_slug}_2027-01-09.pdf"
+def test_file_name_holds_subject_and_signing_time(subject, expected_slug):
+    assert build_file_name(subject) == f"Condition-report_{expected_slug}_2027-01-09_23h30.pdf"
 
 
 def test_file_name_uses_report_language_and_time_zone():
-    assert build_file_name("T2", Language.FR, "Europe/Paris") == "Etat-des-lieux_T2_2027-01-10.pdf"
+    assert (
+        build_file_name("T2", Language.FR, "Europe/Paris")
+        == "Etat-des-lieux_T2_2027-01-10_00h30.pdf"
+    )
 
 
 def test_file_name_omits_subject_made_of_punctuation():
-    assert build_file_name("???") == "Condition-report_2027-01-09.pdf"
+    assert build_file_name("???") == "Condition-report_2027-01-09_23h30.pdf"
 
 
 def test_file_name_fits_255_bytes():

@@ -1,7 +1,8 @@
-{% macro render_stage(stage, signed_at, numbered_zone) -%}
+{% macro render_stage(stage, signed_at, numbered_zone, has_other_name=false) -%}
 <div class="stage">
   {%- if numbered_zone and numbered_zone.zone.condition %}{{ macros.render_badge(numbered_zone.zone.condition) }}{% endif -%}
-  {{ stage | upper }} · {{ dates.format_short_date(signed_at) -}}
+  {{ stage | upper }} · {{ dates.format_short_date(signed_at) }}
+  {%- if has_other_name %} · {{ numbered_zone.zone.name }}{% endif -%}
 </div>
 {%- endmacro %}
 
@@ -20,7 +21,7 @@
   {{- macros.render_zone_title(pair) }}{{ macros.render_change_badge(pair) -}}
 </h2>
 <div class="compared">
-<div class="stages">{{ render_stage(earlier_stage, document.linked_report.signed_at, pair.earlier) }}{{ render_stage(current_stage, document.signed_at, pair.current) }}</div>
+<div class="stages">{{ render_stage(earlier_stage, document.linked_report.signed_at, pair.earlier, pair.is_renamed) }}{{ render_stage(current_stage, document.signed_at, pair.current) }}</div>
 {% if earlier_note or current_note %}
 {# A table, because its cells can continue on the next page and inline blocks cannot. #}
 <table class="note{{ ' before-photos' if photo_rows }}"><tr><td class="earlier">{{ earlier_note }}</td><td class="current">{{ current_note }}</td></tr></table>

@@ -309,6 +309,9 @@ h2 .badge {
 .compared {
   background: url(asset:divider.svg) no-repeat 50% 0 / 0.6pt 100%;
 }
+.note {
+  break-inside: avoid;
+}
 .note td {
   padding: 0;
   vertical-align: top;

@@ -26,7 +26,7 @@
     {% else %}
     <td class="condition">{{ render_condition(pair.current) }}</td>
     {% endif %}
-    <td>{{ pair.current.zone.note | split_paragraphs | join(" ") | truncate(28 if document.linked_report else 64, true, "…", 0) if pair.current }}</td>
+    <td>{{ pair.current.zone.note | split_paragraphs | join(" · ") | truncate(28 if document.linked_report else 64, true, "…", 0) if pair.current }}</td>
     <td class="count">{{ pair.current.zone.photos | length | format_count(labels.photo_count) if pair.current and pair.current.zone.photos }}</td>
   </tr>
   {% endfor %}
