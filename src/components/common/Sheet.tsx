@@ -26,6 +26,7 @@ export function Sheet({ title, footer, children, ...overlayProps }: SheetProps) 
     <SlideOverlay edge="bottom" label={title} {...overlayProps}>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + 12 }]}>
         <View
@@ -57,5 +58,5 @@ export function Sheet({ title, footer, children, ...overlayProps }: SheetProps) 
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
 });

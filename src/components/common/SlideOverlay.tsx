@@ -88,7 +88,9 @@ export function SlideOverlay({
       </Animated.View>
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[styles.content, !isVisible && styles.closingContent, contentStyle]}>
+        // A second tap would repeat the action that closed the overlay.
+        pointerEvents={isVisible ? 'box-none' : 'none'}
+        style={[styles.content, contentStyle]}>
         {children}
       </Animated.View>
       {/* A modal covers the root's ToastHost. */}
@@ -97,8 +99,4 @@ export function SlideOverlay({
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flex: 1, pointerEvents: 'box-none' },
-  // The second tap of a double tap would repeat the action that closed the overlay.
-  closingContent: { pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ content: { flex: 1 } });
