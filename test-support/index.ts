@@ -5,5 +5,6 @@ export * from './fakeApi';
 export * from './fakeReportServer';
 export * from './fakeServices';
 export * from './localReportBuilders';
+export * from './pressTwice';
 export * from './renderScreen';
 export * from './renderWithProviders';

@@ -2,9 +2,9 @@ import { useCallback } from 'react';
 
 import { useDraftEditor } from './useDraftEditor';
 import { useDraft } from './useLocalReports';
+import { useUndoableRemoval } from './useUndoableRemoval';
 import { MAX_PHOTOS_PER_REPORT, MAX_PHOTOS_PER_ZONE } from '../constants/limits';
 import { useTranslation } from '../contexts/LanguageContext';
-import { useToast } from '../contexts/ToastContext';
 import type { DraftReport, LocalZone } from '../types/localReport';
 import { countPhotos, getRemainingPhotoCount } from '../utils/reportPhotos';
 
@@ -27,18 +27,14 @@ export function useZone<Selection>(
 /** Returns a stable function that deletes a zone and offers Undo. */
 export function useDeleteZone(reportId: string) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const removeWithUndo = useUndoableRemoval();
   const { removeZone } = useDraftEditor(reportId);
 
   return useCallback(
     ({ id, name }: Pick<LocalZone, 'id' | 'name'>) => {
-      const undoRemoval = removeZone(id);
-      showToast({
-        message: t('capture.zone.deleted', { name }),
-        action: { label: t('common.actions.undo'), onPress: undoRemoval },
-      });
+      removeWithUndo(() => removeZone(id), t('capture.zone.deleted', { name }));
     },
-    [removeZone, showToast, t]
+    [removeZone, removeWithUndo, t]
   );
 }
 

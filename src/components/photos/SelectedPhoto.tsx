@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { MarkerEditor } from './MarkerEditor';
 import { PhotoCaption } from './PhotoCaption';
 import { useTranslation } from '../../contexts/LanguageContext';
-import { useToast } from '../../contexts/ToastContext';
 import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useUndoableRemoval } from '../../hooks/useUndoableRemoval';
 import type { ZoneReference } from '../../hooks/useZone';
 import type { LocalPhoto } from '../../types/localReport';
 import { IconButton } from '../common/IconButton';
@@ -18,15 +18,11 @@ interface SelectedPhotoProps extends ZoneReference {
 export function SelectedPhoto({ reportId, zoneId, photo, aspectRatio }: SelectedPhotoProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showToast } = useToast();
+  const removeWithUndo = useUndoableRemoval();
   const { removePhoto, setDamageMarkers } = useDraftEditor(reportId);
 
   function deletePhoto() {
-    const undoRemoval = removePhoto(zoneId, photo.id);
-    showToast({
-      message: t('capture.photos.deleted'),
-      action: { label: t('common.actions.undo'), onPress: undoRemoval },
-    });
+    removeWithUndo(() => removePhoto(zoneId, photo.id), t('capture.photos.deleted'));
   }
 
   return (

@@ -12,6 +12,7 @@ import { Sheet, type SheetProps } from '../common/Sheet';
 
 interface RenameZoneSheetProps extends ZoneReference, Pick<SheetProps, 'isVisible' | 'onClose'> {}
 
+/** Closing the sheet saves too, as each other edit of a draft does. */
 export function RenameZoneSheet({ reportId, zoneId, isVisible, onClose }: RenameZoneSheetProps) {
   const { t } = useTranslation();
   const { renameZone } = useDraftEditor(reportId);
@@ -20,16 +21,18 @@ export function RenameZoneSheet({ reportId, zoneId, isVisible, onClose }: Rename
     values: useZone({ reportId, zoneId }, ({ name }) => ({ name })),
   });
 
-  const submitForm = handleSubmit(({ name }) => {
+  function saveName({ name }: { name: string }) {
     renameZone(zoneId, name);
     onClose();
-  });
+  }
+
+  const submitForm = handleSubmit(saveName);
 
   return (
     <Sheet
       isVisible={isVisible}
       title={t('capture.zone.rename')}
-      onClose={onClose}
+      onClose={handleSubmit(saveName, onClose)}
       footer={<Button label={t('common.actions.save')} onPress={submitForm} />}>
       <FormField
         control={control}

@@ -13,6 +13,7 @@ import {
   chooseSheetAction,
   createDeferred,
   createFakeServices,
+  pressTwice,
   renderScreen,
 } from '../../../test-support';
 import * as photoStripModule from '../../components/photos/PhotoStrip';
@@ -83,6 +84,14 @@ describe('photos', () => {
       name: 'PhotoViewer',
       params: { photoId: FRONT.photos[1].id },
     });
+  });
+
+  it('deletes one photo on a double tap', async () => {
+    const { getZone } = await renderFirstZone();
+
+    await pressTwice(screen.getByLabelText('Delete photo'));
+
+    expect(getZone()?.photos).toHaveLength(1);
   });
 
   it('restores a deleted photo on Undo', async () => {

@@ -9,6 +9,7 @@ import {
   buildZone,
   chooseSheetAction,
   createFakeServices,
+  pressTwice,
   renderScreen,
 } from '../../../test-support';
 import { MAX_ZONES_PER_REPORT } from '../../constants/limits';
@@ -104,6 +105,26 @@ describe('zone list', () => {
     await fireEvent.press(screen.getByText('Save'));
 
     await waitFor(() => expect(getZoneNames()).toEqual(['Front', 'Tailgate']));
+  });
+
+  it('keeps a typed name when the sheet is closed', async () => {
+    const { getZoneNames } = await renderEditor();
+    await fireEvent.press(screen.getByText('Edit'));
+    await fireEvent.press(screen.getByLabelText('Rename Rear'));
+    await fireEvent.changeText(screen.getByLabelText('Zone name'), 'Tailgate');
+
+    await fireEvent.press(screen.getByLabelText('Close'));
+
+    await waitFor(() => expect(getZoneNames()).toEqual(['Front', 'Tailgate']));
+  });
+
+  it('keeps the zone that moves under the second tap of a double tap', async () => {
+    const { getZoneNames } = await renderEditor();
+    await fireEvent.press(screen.getByText('Edit'));
+
+    await pressTwice(screen.getByLabelText('Delete Front'), screen.getByLabelText('Delete Rear'));
+
+    expect(getZoneNames()).toEqual(['Rear']);
   });
 
   it('deletes a zone', async () => {
