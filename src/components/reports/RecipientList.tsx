@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
 import { RecipientRow } from './RecipientRow';
+import { SaveAddressCard } from './SaveAddressCard';
 import { useAccount } from '../../contexts/AccountContext';
 import { useTranslation } from '../../contexts/LanguageContext';
+import { useClients } from '../../hooks/useClients';
 import { useDeliveries } from '../../hooks/useReportDetail';
 import type { DeliveryResponse } from '../../types/api';
 import type { LockedReport } from '../../types/reportContent';
@@ -22,6 +24,7 @@ export function RecipientList({ report }: RecipientListProps) {
   const { t } = useTranslation();
   const { account } = useAccount();
   const { data: deliveries, error, refetch } = useDeliveries(report.id);
+  const clients = useClients().data ?? [];
   // No e-mail precedes the PDF, so until it exists each delivery is known to be queued.
   const hasPdf = isServerReport(report) && report.pdfKey !== null;
   // Rows that are already on screen stay until the deliveries arrive; a skeleton would flash.
@@ -51,16 +54,28 @@ export function RecipientList({ report }: RecipientListProps) {
   const sortedDeliveries = [...(deliveries?.length ? deliveries : listExpectedDeliveries())].sort(
     (first, second) => KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind)
   );
+  const correctedDelivery = sortedDeliveries.find(
+    ({ kind, state, email }) =>
+      kind === 'client' && state === 'sent' && email !== report.client.email
+  );
+  const uncorrectedClient = clients.find(
+    ({ email, isLocal }) => !isLocal && email === report.client.email
+  );
 
   return (
-    <ListCard>
-      {sortedDeliveries.map((delivery) => (
-        <RecipientRow
-          key={delivery.email}
-          delivery={delivery}
-          hasReportFailed={report.status === 'failed'}
-        />
-      ))}
-    </ListCard>
+    <>
+      <ListCard>
+        {sortedDeliveries.map((delivery) => (
+          <RecipientRow
+            key={delivery.email}
+            delivery={delivery}
+            hasReportFailed={report.status === 'failed'}
+          />
+        ))}
+      </ListCard>
+      {correctedDelivery && uncorrectedClient && (
+        <SaveAddressCard client={uncorrectedClient} correctedEmail={correctedDelivery.email} />
+      )}
+    </>
   );
 }

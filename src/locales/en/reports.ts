@@ -89,6 +89,11 @@ export const reports = {
     confirmCorrection: 'Send to this address',
     done: 'The report is on its way.',
   },
+  saveAddress: {
+    title: 'Save the new address',
+    hint: 'Your client book still has %{email}',
+    done: 'Address saved for the next reports.',
+  },
   followUp: {
     move_out: { start: 'Duplicate as move-out', resume: 'Continue the move-out' },
     return: { start: 'Start return report', resume: 'Continue the return report' },

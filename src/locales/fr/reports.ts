@@ -92,6 +92,11 @@ export const reports: Translations['reports'] = {
     confirmCorrection: 'Envoyer à cette adresse',
     done: 'L’état des lieux est en route.',
   },
+  saveAddress: {
+    title: 'Enregistrer la nouvelle adresse',
+    hint: 'Votre carnet indique encore %{email}',
+    done: 'Adresse enregistrée pour les prochains envois.',
+  },
   followUp: {
     move_out: { start: 'Dupliquer pour la sortie', resume: 'Reprendre la sortie' },
     return: { start: 'Faire l’état de retour', resume: 'Reprendre l’état de retour' },

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse } from '../../../test-support';
+import { buildClient, createErrorResponse } from '../../../test-support';
 import { pressButton } from '../../../test-support/pressButton';
 import {
   buildDelivery,
@@ -117,5 +117,35 @@ describe('Resend in ReportDetailScreen', () => {
     await pressButton('Resend');
 
     await waitFor(() => expect(api.getRequests(SEND_ROUTE)).toHaveLength(1));
+  });
+});
+
+describe('a corrected address in ReportDetailScreen', () => {
+  const client = buildClient({ notes: 'Gate code 4821' });
+  const email = 'corrected@example.com';
+  const routes = {
+    [DELIVERIES_ROUTE]: [buildDelivery({ email })],
+    'GET /clients': [client],
+    'PUT /clients/{id}': { ...client, email },
+  };
+
+  it('replaces only the address in the client book', async () => {
+    const { api } = await renderReportDetail({}, { routes });
+
+    await pressButton(/Save the new address/);
+
+    await screen.findByText('Address saved for the next reports.');
+    expect(api.getRequests('PUT /clients/{id}')).toMatchObject([
+      { body: { name: client.name, notes: client.notes, email } },
+    ]);
+  });
+
+  it('is not offered for the client book when it bounced too', async () => {
+    const deliveries = [buildDelivery({ email, state: 'bounced' })];
+    await renderReportDetail({}, { routes: { ...routes, [DELIVERIES_ROUTE]: deliveries } });
+
+    await screen.findByText('Bounced');
+
+    expect(screen.queryByText('Save the new address')).toBeNull();
   });
 });
