@@ -10,6 +10,10 @@ export interface FieldSuggestion {
   direction?: Direction;
   icon: IoniconsIconName;
   inputMode: 'numeric' | 'decimal' | 'text';
+  /** The value never has three decimals, so "1,234" is an integer. */
+  hasDigitGroups?: boolean;
+  /** The value describes the subject, not its condition, so a linked draft keeps it. */
+  isConstant?: boolean;
   /** The first unit is the default. */
   units?: string[];
   /** Values offered as one-tap choices. */
@@ -28,6 +32,7 @@ export const FIELD_SUGGESTIONS: FieldSuggestion[] = [
     reportTypes: ['vehicle'],
     icon: 'speedometer-outline',
     inputMode: 'numeric',
+    hasDigitGroups: true,
     units: ['km', 'mi'],
   },
   { key: 'fuel', reportTypes: ['vehicle'], icon: 'water-outline', ...PERCENTAGE_INPUT },
@@ -43,7 +48,8 @@ export const FIELD_SUGGESTIONS: FieldSuggestion[] = [
     key: 'electricityMeter',
     reportTypes: ['housing'],
     icon: 'flash-outline',
-    inputMode: 'numeric',
+    inputMode: 'decimal',
+    hasDigitGroups: true,
     units: ['kWh'],
   },
   {
@@ -60,8 +66,20 @@ export const FIELD_SUGGESTIONS: FieldSuggestion[] = [
     inputMode: 'decimal',
     units: ['m³'],
   },
-  { key: 'landlordName', reportTypes: ['housing'], icon: 'person-outline', inputMode: 'text' },
-  { key: 'landlordAddress', reportTypes: ['housing'], icon: 'business-outline', inputMode: 'text' },
+  {
+    key: 'landlordName',
+    reportTypes: ['housing'],
+    icon: 'person-outline',
+    inputMode: 'text',
+    isConstant: true,
+  },
+  {
+    key: 'landlordAddress',
+    reportTypes: ['housing'],
+    icon: 'business-outline',
+    inputMode: 'text',
+    isConstant: true,
+  },
   {
     key: 'tenantNewAddress',
     reportTypes: ['housing'],
@@ -69,7 +87,13 @@ export const FIELD_SUGGESTIONS: FieldSuggestion[] = [
     icon: 'mail-outline',
     inputMode: 'text',
   },
-  { key: 'serialNumber', reportTypes: ['free'], icon: 'barcode-outline', inputMode: 'text' },
+  {
+    key: 'serialNumber',
+    reportTypes: ['free'],
+    icon: 'barcode-outline',
+    inputMode: 'text',
+    isConstant: true,
+  },
   {
     key: 'hourMeter',
     reportTypes: ['free'],

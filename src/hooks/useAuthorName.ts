@@ -21,7 +21,11 @@ export function useAuthorName(reportId: string) {
   const [isAuthorNameRequested] = useState(displayName === '');
 
   useEffect(() => {
-    if (displayName !== '' && localReportStore.getDraft(reportId)) setAuthorName(displayName);
+    const draft = localReportStore.getDraft(reportId);
+    // Until the reconnection, a name typed offline exists only in the reports signed with it.
+    const queuedReport = localReportStore.getReports().find(({ status }) => status !== 'draft');
+    const knownName = displayName || draft?.authorName || queuedReport?.authorName;
+    if (draft && knownName) setAuthorName(knownName);
   }, [displayName, localReportStore, reportId, setAuthorName]);
 
   function saveAuthorName() {

@@ -12,5 +12,5 @@ export function useSheet<Target>() {
     setIsVisible(true);
   }, []);
 
-  return { target, isVisible, openSheet, closeSheet: () => setIsVisible(false) };
+  return { target, isVisible, openSheet, setTarget, closeSheet: () => setIsVisible(false) };
 }

@@ -24,6 +24,7 @@ export const zoneNameSchema = z.object({
 });
 
 export const reportFieldSchema = z.object({
+  id: z.string(),
   label: createRequiredTextSchema(MAX_FIELD_LABEL_LENGTH, 'capture.fields.labelRequired'),
   text: createTextSchema(MAX_FIELD_VALUE_LENGTH),
   unit: z.string().optional(),

@@ -1,9 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
-import { copyToWorkspace } from './reportCreation';
+import { copyToWorkspace, createLinkedDraft } from './reportCreation';
 import { getFileNames, getPhotos } from './reportPhotos';
 import { buildLinkedSnapshot, buildSignedReport } from '../../test-support/localReportBuilders';
 import type { SignedReport } from '../types/localReport';
+
+describe('createLinkedDraft', () => {
+  it.each([
+    ['Bailleur', 'SCI Bellecour', 'SCI Bellecour'],
+    ['Serial number', 'SN-88213', 'SN-88213'],
+    ['Keys', '3', ''],
+    ['Deposit', '€300', ''],
+  ])('initializes the field %s of %j with %j', (label, value, expectedValue) => {
+    const { client, workspaceId, authorName, createdAt } = buildSignedReport();
+    const snapshot = buildLinkedSnapshot({ reportFields: [{ id: 'field-1', label, value }] });
+
+    const draft = createLinkedDraft(snapshot, client, {
+      workspaceId,
+      authorName,
+      createdAt,
+      createId: randomUUID,
+    });
+
+    expect(draft.reportFields[0].value).toBe(expectedValue);
+  });
+});
 
 describe('copyToWorkspace', () => {
   const report = buildSignedReport({ status: 'failed', linkedReport: buildLinkedSnapshot() });

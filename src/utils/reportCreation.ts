@@ -1,3 +1,4 @@
+import { findFieldSuggestion } from './reportFields';
 import { limitText } from './text';
 import { createZone } from './zoneEdits';
 import { MAX_SUBJECT_LENGTH } from '../constants/limits';
@@ -47,7 +48,7 @@ export function createDraft(setup: DraftSetup, context: DraftContext): DraftRepo
   };
 }
 
-/** Creates the move-out or return draft of `linkedReport`: the same zones and fields, all empty. */
+/** Creates the move-out or return draft of `linkedReport`: its zones and fields, to be filled in. */
 export function createLinkedDraft(
   linkedReport: LinkedReportSnapshot,
   client: ReportClient,
@@ -59,7 +60,10 @@ export function createLinkedDraft(
     linkedReport,
     zones: zones.map((zone) => createZone(context.createId(), zone.name, zone.id)),
     // A field keeps the id of its counterpart in the snapshot, which holds the earlier value.
-    reportFields: reportFields.map((field) => ({ ...field, value: '' })),
+    reportFields: reportFields.map((field) => ({
+      ...field,
+      value: findFieldSuggestion(field.label)?.isConstant ? field.value : '',
+    })),
   };
 }
 

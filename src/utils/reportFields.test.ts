@@ -26,6 +26,8 @@ describe('formatFieldValue', () => {
 
   it.each([
     ['Mileage', '48210', '48\u00A0210\u00A0km'],
+    ['Electricity meter', '1234,5', '1234,5\u00A0kWh'],
+    ['Electricity meter', '12.034', '12\u00A0034\u00A0kWh'],
     ['Water meter', '512.34', '512,34\u00A0m³'],
     ['Fuel', '75%', '75\u00A0%'],
   ])('uses French separators for %s', (label, text, expectedValue) => {

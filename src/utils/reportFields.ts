@@ -3,7 +3,7 @@ import { FIELD_SUGGESTIONS, type FieldSuggestion } from '../constants/fieldSugge
 import { en } from '../locales/en';
 import { fr } from '../locales/fr';
 import type { Language } from '../types/api';
-import type { DraftReport } from '../types/localReport';
+import type { DraftReport, LocalReportField } from '../types/localReport';
 
 // Digits are formatted as text: a conversion to `number` would drop a reading's trailing zeros.
 const SEPARATORS = {
@@ -16,9 +16,30 @@ const THOUSANDS_SPACE_PATTERN = /\s(?=\d{3}\b)/g;
 const GROUPED_INTEGER_PATTERN = /^\d{1,3}([.,]\d{3})+$/;
 const DECIMAL_PATTERN = /^(\d+)(?:[.,](\d*))?$/;
 
-export interface FieldInput {
+interface FieldInput {
   text: string;
   unit?: string;
+}
+
+export interface ComparedField extends LocalReportField {
+  earlierValue?: string;
+}
+
+export function listComparedFields({ reportFields, linkedReport }: DraftReport): ComparedField[] {
+  return reportFields.map((field) => ({
+    ...field,
+    value: field.value.trim(),
+    earlierValue: linkedReport?.reportFields.find(({ id }) => id === field.id)?.value,
+  }));
+}
+
+/** Returns `undefined` when `fieldId` is not in `fields`. */
+export function findNextEmptyField(
+  fields: ComparedField[],
+  fieldId: string
+): ComparedField | undefined {
+  const index = fields.findIndex(({ id }) => id === fieldId);
+  return index === -1 ? undefined : fields.slice(index + 1).find(({ value }) => value === '');
 }
 
 /** Matches the label in each language, because a field of an earlier report has only its label. */
@@ -44,10 +65,9 @@ export function getUnusedSuggestions({
   );
 }
 
-/** "1,234" is an integer in a `numeric` field, and has three decimals in a `decimal` field. */
-function removeThousandsSeparators(text: string, { inputMode }: FieldSuggestion): string {
+function removeThousandsSeparators(text: string, { hasDigitGroups }: FieldSuggestion): string {
   const compactText = text.replace(THOUSANDS_SPACE_PATTERN, '');
-  const isGrouped = inputMode === 'numeric' && GROUPED_INTEGER_PATTERN.test(compactText);
+  const isGrouped = hasDigitGroups && GROUPED_INTEGER_PATTERN.test(compactText);
   return isGrouped ? compactText.replace(/\D/g, '') : compactText;
 }
 
@@ -78,7 +98,7 @@ export function formatFieldValue(
   const { thousands, decimal, percent } = SEPARATORS[language];
   const suffix = (unit === '%' ? percent : NO_BREAK_SPACE) + unit;
   if (decimalDigits) return integerDigits + decimal + decimalDigits + suffix;
-  // A `decimal` field is never grouped, because its separator would be read back as a decimal one.
-  if (suggestion?.inputMode === 'decimal') return integerDigits + suffix;
+  // Without `hasDigitGroups`, a thousands separator would be read back as a decimal one.
+  if (!suggestion?.hasDigitGroups) return integerDigits + suffix;
   return integerDigits.replace(/^0+(?=\d)/, '').replace(/\B(?=(\d{3})+$)/g, thousands) + suffix;
 }

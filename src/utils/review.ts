@@ -1,3 +1,4 @@
+import { listComparedFields } from './reportFields';
 import { countPhotos } from './reportPhotos';
 import { toReportKind } from './reportStages';
 import { findLinkedZone, findRemovedZones, hasConditionDegraded } from './zoneComparison';
@@ -56,23 +57,12 @@ export function buildReviewRows({ zones, linkedReport }: DraftReport): ReviewRow
 }
 
 /** Keeps a blank field that has an earlier value, which reminds the author of a missing reading. */
-function compareFields({ reportFields, linkedReport }: DraftReport) {
-  return reportFields
-    .map(({ id, label, value }) => ({
-      id,
-      label: label.trim(),
-      value: value.trim(),
-      earlierValue: linkedReport?.reportFields.find((field) => field.id === id)?.value,
-    }))
-    .filter(({ label, value, earlierValue }) => label && (value || earlierValue));
-}
-
 export function summarizeDraft(draft: DraftReport) {
   return {
     ...toReportKind(draft),
     subject: draft.subject,
     clientName: draft.client.name,
-    fields: compareFields(draft),
+    fields: listComparedFields(draft).filter(({ value, earlierValue }) => value || earlierValue),
     photoCount: countPhotos(draft.zones),
   };
 }

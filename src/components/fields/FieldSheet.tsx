@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import type { z } from 'zod';
 
 import { MAX_FIELD_LABEL_LENGTH, MAX_FIELD_VALUE_LENGTH } from '../../constants/limits';
 import { useTranslation } from '../../contexts/LanguageContext';
@@ -10,7 +11,7 @@ import {
   findFieldSuggestion,
   formatFieldValue,
   parseFieldValue,
-  type FieldInput,
+  type ComparedField,
 } from '../../utils/reportFields';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
@@ -18,29 +19,37 @@ import { FormField } from '../common/FormField';
 import { Sheet, type SheetProps } from '../common/Sheet';
 
 interface FieldSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
-  field: LocalReportField;
-  earlierValue?: string;
+  field: ComparedField;
+  nextField?: ComparedField;
   onSave: (field: LocalReportField) => void;
+  onNext: (nextField: ComparedField) => void;
   /** Omit for a field that is not in the report yet. */
   onRemove?: () => void;
 }
 
+type FieldFormValues = z.infer<typeof reportFieldSchema>;
+
 /** Closing the sheet saves too, as each other edit of a draft does. */
 export function FieldSheet({
   field,
-  earlierValue = '',
+  nextField,
   isVisible,
   onSave,
+  onNext,
   onRemove,
   onClose,
 }: FieldSheetProps) {
   const { t, language } = useTranslation();
+  const { earlierValue = '' } = field;
   const suggestion = findFieldSuggestion(field.label);
   const { units = [], presets = [], inputMode } = suggestion ?? {};
+  // An inherited field, which has a label and no value, asks only for its value.
+  const isLabelEditable = !suggestion && (field.label === '' || field.value !== '');
   const savedInput = parseFieldValue(field.value, suggestion);
   const { control, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(reportFieldSchema),
     values: {
+      id: field.id,
       label: field.label,
       text: savedInput.text,
       unit: savedInput.unit ?? parseFieldValue(earlierValue, suggestion).unit ?? units.at(0),
@@ -48,11 +57,24 @@ export function FieldSheet({
   });
   const unit = useWatch({ control, name: 'unit' });
 
-  function saveField({ label, ...input }: FieldInput & { label: string }) {
-    onSave({ ...field, label, value: formatFieldValue(input, suggestion, language) });
+  function saveField({ id, label, ...input }: FieldFormValues) {
+    onSave({ id, label, value: formatFieldValue(input, suggestion, language) });
   }
 
-  const submitForm = handleSubmit(saveField);
+  function saveAndClose(values: FieldFormValues) {
+    saveField(values);
+    onClose();
+  }
+
+  function saveAndContinue(values: FieldFormValues) {
+    if (!nextField) return saveAndClose(values);
+    saveField(values);
+    onNext(nextField);
+    setFocus('text');
+  }
+
+  const submitForm = handleSubmit(saveAndClose);
+  const submitAndContinue = handleSubmit(saveAndContinue);
 
   function submitText(text: string) {
     setValue('text', text);
@@ -63,16 +85,27 @@ export function FieldSheet({
     <Sheet
       isVisible={isVisible}
       title={field.label || t('capture.fields.custom')}
-      onClose={handleSubmit(saveField, onClose)}
+      onClose={handleSubmit(saveAndClose, onClose)}
       footer={
-        <View className="flex-row gap-3">
-          {onRemove && (
-            <Button variant="danger" label={t('capture.fields.remove')} onPress={onRemove} />
+        <>
+          {nextField && (
+            <Button
+              variant="secondary"
+              size="small"
+              trailingIcon="arrow-forward"
+              label={t('capture.fields.next', { label: nextField.label })}
+              onPress={submitAndContinue}
+            />
           )}
-          <Button label={t('common.actions.done')} onPress={submitForm} className="flex-1" />
-        </View>
+          <View className="flex-row gap-3">
+            {onRemove && (
+              <Button variant="danger" label={t('capture.fields.remove')} onPress={onRemove} />
+            )}
+            <Button label={t('common.actions.done')} onPress={submitForm} className="flex-1" />
+          </View>
+        </>
       }>
-      {!suggestion && (
+      {isLabelEditable && (
         <FormField
           control={control}
           name="label"
@@ -95,8 +128,9 @@ export function FieldSheet({
           autoFocus={field.label !== ''}
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="done"
-          onSubmitEditing={() => submitForm()}
+          returnKeyType={nextField ? 'next' : 'done'}
+          submitBehavior="submit"
+          onSubmitEditing={() => submitAndContinue()}
         />
         <View className="flex-row flex-wrap gap-x-2">
           {units.length > 1 &&

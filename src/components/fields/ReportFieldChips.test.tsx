@@ -48,12 +48,58 @@ it('stores nothing when no value was typed', async () => {
   expect(getFields()).toEqual([]);
 });
 
-it('opens the decimal keypad for a water meter', async () => {
+it.each(['Water meter', 'Electricity meter'])('opens the decimal keypad for %s', async (label) => {
   await renderFields({ type: 'housing', direction: 'move_in' });
 
-  await fireEvent.press(screen.getByLabelText('Add Water meter'));
+  await fireEvent.press(screen.getByLabelText(`Add ${label}`));
 
-  expect(screen.getByLabelText('Value in m³')).toHaveProp('inputMode', 'decimal');
+  expect(screen.getByLabelText(/^Value in/)).toHaveProp('inputMode', 'decimal');
+});
+
+it('stores consecutive fields without reopening the sheet', async () => {
+  const { getFields } = await renderFields();
+  await fireEvent.press(screen.getByLabelText('Add Fuel'));
+  await fireEvent.changeText(screen.getByLabelText('Value in %'), '60');
+
+  await fireEvent.press(screen.getByText('Next: Keys'));
+  await fireEvent.changeText(await screen.findByLabelText('Value'), '2');
+  await fireEvent.press(screen.getByText('Done'));
+
+  await waitFor(() =>
+    expect(getFields()).toMatchObject([
+      { label: 'Fuel', value: '60%' },
+      { label: 'Keys', value: '2' },
+    ])
+  );
+});
+
+it('skips a filled field when offering the next one', async () => {
+  await renderFields({ reportFields: [{ id: 'deposit', label: 'Deposit', value: '' }, MILEAGE] });
+
+  await fireEvent.press(screen.getByLabelText('Add Deposit'));
+
+  expect(screen.getByText('Next: Fuel')).toBeOnTheScreen();
+});
+
+it('asks only for the value of an inherited custom field', async () => {
+  await renderFields({ reportFields: [{ id: 'deposit', label: 'Deposit', value: '' }] });
+
+  await fireEvent.press(screen.getByLabelText('Add Deposit'));
+
+  expect(screen.getByLabelText('Value')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
+it('opens an empty sheet for a second custom field', async () => {
+  await renderFields();
+  await fireEvent.press(screen.getByText('Other detail'));
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Deposit');
+  await fireEvent.press(screen.getByText('Done'));
+  await waitFor(() => expect(screen.queryByText('Done')).toBeNull());
+
+  await fireEvent.press(screen.getByText('Other detail'));
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
 });
 
 it('stores a custom field', async () => {

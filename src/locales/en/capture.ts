@@ -113,6 +113,7 @@ export const capture = {
   fields: {
     add: 'Add %{label}',
     edit: '%{label}: %{value}',
+    next: 'Next: %{label}',
     custom: 'Other detail',
     label: 'Name',
     labelPlaceholder: 'Contract number, deposit…',

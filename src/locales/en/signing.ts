@@ -10,6 +10,10 @@ export const signing = {
       all: 'Zones',
       removed: 'No longer in this report',
     },
+    emptyFieldCount: {
+      one: '%{count} detail not filled in',
+      other: '%{count} details not filled in',
+    },
     uninspectedCount: {
       one: '%{count} zone not inspected',
       other: '%{count} zones not inspected',

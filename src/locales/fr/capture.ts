@@ -115,6 +115,7 @@ export const capture: Translations['capture'] = {
   fields: {
     add: 'Ajouter : %{label}',
     edit: '%{label} : %{value}',
+    next: 'Suivant : %{label}',
     custom: 'Autre information',
     label: 'Intitulé',
     labelPlaceholder: 'Numéro de contrat, caution…',

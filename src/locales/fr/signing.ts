@@ -12,6 +12,10 @@ export const signing: Translations['signing'] = {
       all: 'Zones',
       removed: 'Absentes de cet état des lieux',
     },
+    emptyFieldCount: {
+      one: '%{count} information à compléter',
+      other: '%{count} informations à compléter',
+    },
     uninspectedCount: {
       one: '%{count} zone non contrôlée',
       other: '%{count} zones non contrôlées',
@@ -43,7 +47,7 @@ export const signing: Translations['signing'] = {
   },
   pad: {
     titles: { client: 'Signature', author: 'Votre signature' },
-    agreement: 'J’ai vérifié cet état des lieux de %{subject} et j’en approuve le contenu.',
+    agreement: 'J’ai vérifié cet état des lieux (%{subject}) et j’en approuve le contenu.',
     label: 'Zone de signature',
     hint: 'Signez avec le doigt',
     clear: 'Effacer',

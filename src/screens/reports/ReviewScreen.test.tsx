@@ -8,6 +8,7 @@ import {
   buildPhoto,
   buildPlanStatus,
   buildSignature,
+  buildSignedReport,
   buildZone,
   renderScreen,
 } from '../../../test-support';
@@ -30,6 +31,28 @@ describe('ReviewScreen', () => {
     await renderReview({ reportFields: [{ id: 'mileage', label: 'Mileage', value: '48,210 km' }] });
 
     expect(screen.getByText('48,210 km')).toBeOnTheScreen();
+  });
+
+  it('fills in an empty field from its chip', async () => {
+    const { getLocalReport } = await renderReview({
+      reportFields: [{ id: 'fuel', label: 'Fuel', value: '' }],
+    });
+
+    await pressButton('Add Fuel');
+    await pressButton('75%');
+
+    await waitFor(() => expect(getLocalReport(reportId)?.reportFields[0].value).toBe('75%'));
+  });
+
+  it('counts only the empty fields in its warning', async () => {
+    await renderReview({
+      reportFields: [
+        { id: 'fuel', label: 'Fuel', value: '' },
+        { id: 'keys', label: 'Keys', value: '2' },
+      ],
+    });
+
+    expect(screen.getByText('1 detail not filled in')).toBeOnTheScreen();
   });
 
   it('prefills the signer’s name with the client’s', async () => {
@@ -113,6 +136,17 @@ describe('ReviewScreen', () => {
 
       expect(getLocalReport(reportId)?.authorName).toBe('Marc Petit');
       expect(screen.queryByLabelText('Your name')).not.toBeOnTheScreen();
+    });
+
+    it('prefills the name of a queued report while the profile has none', async () => {
+      const localReports = [
+        buildDraft({ id: reportId, authorName: '' }),
+        buildSignedReport({ authorName: 'Inès Garcia' }),
+      ];
+
+      await renderReview({}, { ...namelessOptions, localReports });
+
+      expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Inès Garcia');
     });
 
     it('signs offline with a typed name', async () => {

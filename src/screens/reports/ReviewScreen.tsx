@@ -8,6 +8,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ZONE_LIST_PROPS } from '../../components/reports/zoneListProps';
 import { AuthorNameCard } from '../../components/review/AuthorNameCard';
 import { AuthorSignatureRow } from '../../components/review/AuthorSignatureRow';
+import { EmptyFieldsBanner } from '../../components/review/EmptyFieldsBanner';
 import { ReviewFields } from '../../components/review/ReviewFields';
 import { ReviewSummaryCard } from '../../components/review/ReviewSummaryCard';
 import { ReviewZoneRow } from '../../components/review/ReviewZoneRow';
@@ -81,6 +82,7 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>) {
               <AuthorNameCard reportId={reportId} inputRef={authorInputRef} />
             )}
             <ReviewSummaryCard reportId={reportId} />
+            <EmptyFieldsBanner reportId={reportId} />
             <UninspectedZonesBanner reportId={reportId} />
           </View>
         }

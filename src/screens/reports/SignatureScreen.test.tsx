@@ -35,7 +35,7 @@ async function drawAndConfirm() {
 describe('SignatureScreen', () => {
   it.each([
     ['en', 'I have checked this report on GH-482-KL and agree with what it records.'],
-    ['fr', 'J’ai vérifié cet état des lieux de GH-482-KL et j’en approuve le contenu.'],
+    ['fr', 'J’ai vérifié cet état des lieux (GH-482-KL) et j’en approuve le contenu.'],
   ] as const)('shows the agreement in %s', async (language, expectedText) => {
     await renderSignature('client', language);
 

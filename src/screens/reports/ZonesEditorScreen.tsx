@@ -69,7 +69,7 @@ export function ZonesEditorScreen({ route }: ScreenProps<'ZonesEditor'>) {
           )
         }>
         <View className={hasZones ? 'px-5 pt-2' : '-mt-1'}>
-          <ReportFieldChips reportId={reportId} />
+          <ReportFieldChips reportId={reportId} isWrapped={!hasZones} />
         </View>
         {hasZones ? (
           <ZoneList
