@@ -64,3 +64,4 @@ export const SHADOWS = {
 };
 
 export const TRANSITION_DURATION_MS = 220;
+export const DOUBLE_TAP_INTERVAL_MS = 500;

@@ -1,9 +1,8 @@
 import { useThrottledCallback } from 'use-debounce';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../constants/theme';
 import { useTranslation } from '../contexts/LanguageContext';
 import { useToast } from '../contexts/ToastContext';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Returns a stable function that calls `removeItem` and offers Undo. It ignores the second tap of a

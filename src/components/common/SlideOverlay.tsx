@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type PropsWithChildren } from 'react';
 import {
   Keyboard,
   Modal,
@@ -10,7 +10,7 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { ToastHost } from './ToastHost';
-import { TRANSITION_DURATION_MS } from '../../constants/theme';
+import { DOUBLE_TAP_INTERVAL_MS, TRANSITION_DURATION_MS } from '../../constants/theme';
 
 interface SlideOverlayProps extends PropsWithChildren {
   isVisible: boolean;
@@ -35,6 +35,7 @@ export function SlideOverlay({
 }: SlideOverlayProps) {
   const { width, height } = useWindowDimensions();
   const progress = useSharedValue(0);
+  const openedAtRef = useRef(0);
   const [isPresented, setIsPresented] = useState(isVisible);
   if (isVisible && !isPresented) setIsPresented(true);
 
@@ -53,6 +54,10 @@ export function SlideOverlay({
     return () => clearTimeout(timer);
   }, [isVisible, isPresented, progress]);
 
+  useEffect(() => {
+    if (isVisible) openedAtRef.current = Date.now();
+  }, [isVisible]);
+
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const contentStyle = useAnimatedStyle(() => {
     const hiddenFraction = 1 - progress.get();
@@ -65,8 +70,8 @@ export function SlideOverlay({
   });
 
   function handleBackdropPress() {
-    // During the transition, a press is the second half of a double tap.
-    if (progress.get() === 1) onClose();
+    // An earlier press is the second half of a double tap on the button that opened the overlay.
+    if (isVisible && Date.now() - openedAtRef.current >= DOUBLE_TAP_INTERVAL_MS) onClose();
   }
 
   return (
@@ -82,6 +87,7 @@ export function SlideOverlay({
         <Pressable
           aria-hidden
           tabIndex={-1}
+          testID="backdrop"
           onPress={handleBackdropPress}
           className="flex-1 bg-black/55"
         />

@@ -25,7 +25,7 @@ export function SaveAddressCard({ client, correctedEmail }: SaveAddressCardProps
     if (isPending) return;
     // The save unmounts this card, which would drop the callbacks passed to `mutate`.
     saveClient({ name, email: correctedEmail, phone: phone ?? '', notes: notes ?? '' }).then(
-      () => showToast({ message: t('reports.saveAddress.done') }),
+      () => showToast({ message: t('reports.saveAddress.done'), tone: 'success' }),
       showErrorToast
     );
   }
