@@ -1,7 +1,11 @@
+from textwrap import wrap
+
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from asfound.limits import MAX_NOTE_LENGTH
+from asfound.pdf.render import MAX_PDF_BYTES, render_report_pdf
 from asfound.pdf.text import MAX_PARAGRAPH_COUNT, detect_direction, split_paragraphs
 from asfound.pdf.url_fetcher import ReportUrlFetcher
 from tests.support.documents import (
@@ -10,6 +14,7 @@ from tests.support.documents import (
     build_fields,
     build_linked_report,
     build_zone,
+    load_image,
 )
 from tests.support.pdf import RenderedPdf
 
@@ -41,6 +46,22 @@ def test_bundled_fonts_draw_every_supported_script(caplog):
     families = {font.get_object()["/BaseFont"].split("+")[1].split()[0] for font in fonts}
     assert families == {"Report", "emoji"}
     assert caplog.messages == []
+
+
+def test_draws_symbols_and_spaces_without_missing_glyph_warning(caplog):
+    pdf = RenderedPdf(build_document_with_text("⇒ ★ ● ① ✓"))
+
+    assert "⇒ ★ ● ① ✓" in pdf.text
+    assert caplog.messages == []
+
+
+def test_every_chinese_ideograph_leaves_half_of_pdf_limit_for_photos():
+    ideographs = "".join(map(chr, range(0x4E00, 0x9FA6)))
+    zones = [build_zone(note=note) for note in wrap(ideographs, MAX_NOTE_LENGTH)]
+
+    pdf_bytes = render_report_pdf(build_document(*zones), load_image)
+
+    assert len(pdf_bytes) < MAX_PDF_BYTES / 2
 
 
 @pytest.mark.parametrize("linked_report", [None, build_linked_report()], ids=["plain", "compared"])

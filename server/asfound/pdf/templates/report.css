@@ -34,10 +34,17 @@
   font-weight: 700;
   src: url(asset:IBMPlexSansArabic_700Bold.ttf);
 }
+/* All its ideographs embed in 2 MB. Those of Noto Sans SC take 6 MB of the PDF's 7. */
 @font-face {
   font-family: 'Report Chinese';
   font-weight: 400;
-  src: url(asset:NotoSansSC_400Regular.ttf);
+  src: url(asset:DroidSansFallbackFull.ttf);
+}
+/* The characters of Noto Sans SC that Droid Sans Fallback lacks, such as arrows and shapes. */
+@font-face {
+  font-family: 'Report Symbols';
+  font-weight: 400;
+  src: url(asset:NotoSansSC_Subset.ttf);
 }
 /* Pango asks for the family "emoji" on every emoji, whatever font-family says. */
 @font-face {
@@ -73,7 +80,8 @@
 }
 
 html {
-  font-family: 'Report Text', 'Report Greek', 'Report Arabic', 'Report Chinese', 'emoji';
+  font-family:
+    'Report Text', 'Report Greek', 'Report Arabic', 'Report Chinese', 'Report Symbols', 'emoji';
   font-size: 9.5pt;
   line-height: 1.4;
   color: #0f1f33;
