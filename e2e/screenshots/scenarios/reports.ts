@@ -169,6 +169,19 @@ export const scenarios: Scenario[] = [
       await waitForState(context, 'client_bounced');
     },
   },
+  {
+    name: 'address-corrected',
+    async showState(context) {
+      const { app } = context;
+      await showSentReport(context, 'bounce@example.com');
+      await app.getButton('reports.actions.resend').click();
+      await app.getField('reports.resend.clientEmail').fill('camille@example.com');
+      await app.getButton('reports.resend.confirmCorrection').click();
+      await app.getText('reports.resend.done').click();
+      await waitForState(context, 'sent');
+      await app.getRow('reports.saveAddress.title').scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'resend', showState: showResendSheet },
   {
     name: 'resend-limit',

@@ -74,7 +74,7 @@ export function ZoneRow({ zone, isEditing, isDragged, onAction, onDragStart }: Z
           tabIndex={-1}
           testID="drag-handle"
           onPressIn={onDragStart}
-          className="w-11 items-center justify-center self-stretch">
+          className="w-11 touch-none items-center justify-center self-stretch">
           <Icon
             name="reorder-two-outline"
             size={24}
