@@ -64,7 +64,7 @@ export function DrawerMenu({ routes }: DrawerMenuProps) {
       <StatusBar style="light" />
       <View className="w-4/5 max-w-[340px] flex-1 overflow-hidden rounded-r-header bg-surface">
         <DrawerHeader />
-        <ScrollView alwaysBounceVertical={false} contentContainerClassName="p-3">
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow px-3 pt-3">
           {renderDestination('History')}
           <DrawerItem
             label={t('common.actions.newReport')}
@@ -84,10 +84,10 @@ export function DrawerMenu({ routes }: DrawerMenuProps) {
               openDestination('History');
             }}
           />
+          <View className="mt-auto px-4 pt-4" style={{ paddingBottom: insets.bottom + 20 }}>
+            <Logo variant="onSurface" />
+          </View>
         </ScrollView>
-        <View className="px-7 pt-2" style={{ paddingBottom: insets.bottom + 20 }}>
-          <Logo variant="onSurface" />
-        </View>
       </View>
     </SlideOverlay>
   );

@@ -106,9 +106,9 @@ export const scenarios: Scenario[] = [
   {
     name: 'waiting-for-connection',
     async showState(context) {
-      await stallRequests(context.page, 'POST /photos');
+      await failRequests(context.page, 'POST /photos', 503);
+      await failRequests(context.page, 'GET /health', 503);
       await openLocalReport(context, buildQueuedReport(context.t));
-      await goOffline(context.page);
       await waitForState(context, 'waiting_for_connection');
     },
   },

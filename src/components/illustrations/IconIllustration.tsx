@@ -16,10 +16,10 @@ export function IconIllustration({ icon, tone = 'primary' }: IconIllustrationPro
     <View
       aria-hidden
       className={clsx('h-36 w-36 items-center justify-center rounded-full', TINT_CLASSES[tone])}>
-      <View className="absolute h-24 w-20 rotate-12 rounded-input bg-surface opacity-70" />
+      <View className="absolute h-24 w-20 rotate-12 rounded-input border border-border bg-surface opacity-50" />
       <View
         style={SHADOWS.floating}
-        className="h-24 w-20 -rotate-6 items-center justify-center gap-1.5 rounded-input bg-surface">
+        className="h-24 w-20 -rotate-6 items-center justify-center gap-1.5 rounded-input border border-border bg-surface">
         <Icon name={icon} size={38} color={tone} />
         <View className="mt-1 h-1.5 w-12 rounded-full bg-border" />
         <View className="h-1.5 w-8 rounded-full bg-border" />

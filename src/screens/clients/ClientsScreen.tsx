@@ -56,7 +56,7 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
           </QueryBoundary>
         }
       />
-      {!isBookEmpty && <FloatingButton {...newClientButtonProps} />}
+      {clientsQuery.data && !isBookEmpty && <FloatingButton {...newClientButtonProps} />}
     </Screen>
   );
 }

@@ -26,14 +26,17 @@ export function HistoryScreen() {
   const { startReport, isCheckingCredit } = useStartReport();
   const { filters, appliedFilters, isFiltered, setFilters } = useHistoryFilters();
   const history = useHistory(appliedFilters);
-  const isEmpty = !isFiltered && history.items.length === 0 && !!history.pagesQuery.data;
+  const hasItems = history.items.length > 0;
+  const canFilter = hasItems || isFiltered || history.pagesQuery.isPending;
+  // Each empty state has its own action, which the floating button would cover on a small phone.
+  const isEmptyStateVisible = !hasItems && history.pagesQuery.data !== undefined;
 
   return (
     <Screen
       isScrollable={false}
       header={
         <GradientHeader title={t('common.menu.History')} trailing={<CreditPill />}>
-          {!isEmpty && (
+          {canFilter && (
             <SearchField
               value={filters.search ?? ''}
               placeholder={t('history.searchPlaceholder')}
@@ -52,7 +55,7 @@ export function HistoryScreen() {
             ))}
             <FailedReportsBanner />
             <QueueBanner />
-            {!isEmpty && <FilterChips filters={filters} onFiltersChange={setFilters} />}
+            {canFilter && <FilterChips filters={filters} onFiltersChange={setFilters} />}
           </View>
         }
         emptyState={
@@ -60,7 +63,7 @@ export function HistoryScreen() {
         }
         paddingBottom={insets.bottom + FLOATING_BUTTON_CLEARANCE}
       />
-      {!isEmpty && (
+      {!isEmptyStateVisible && (
         <FloatingButton
           icon="add"
           label={t('common.actions.newReport')}
