@@ -382,13 +382,13 @@ h2 .badge {
 
 /* Signatures */
 .signatures {
-  margin-top: 6mm;
+  margin-top: 5mm;
   break-inside: avoid;
 }
 .signature {
   width: 89.4mm;
-  margin: 3mm 0 1.5mm;
-  padding: 3.5mm 5mm;
+  margin: 2mm 0 1.5mm;
+  padding: 3mm 5mm;
   border: 0.6pt solid #c9d4e1;
   border-radius: 3mm;
 }
@@ -398,8 +398,8 @@ h2 .badge {
 .signature svg {
   display: block;
   width: 72mm;
-  height: 24mm;
-  margin: 1mm auto 2mm;
+  height: 19mm;
+  margin: 1mm auto;
 }
 .receipt {
   font-size: 8pt;
