@@ -1,3 +1,6 @@
+// Screens format dates in the device's time zone, so tests need the same one on every machine.
+process.env.TZ = 'UTC';
+
 const sharedProjectConfig = {
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test-support'],
