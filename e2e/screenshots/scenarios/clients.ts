@@ -1,6 +1,8 @@
+import { buildDraft } from '../../../test-support/localReportBuilders';
 import { chooseClientAction, openClient, openClients } from '../../support/clientSteps';
 import { expect } from '../../support/fixtures';
-import { failRequests, stallRequests } from '../../support/network';
+import { storeLocalReports } from '../../support/localReports';
+import { failRequests, goOffline, stallRequests } from '../../support/network';
 import { createClient, createSentReport } from '../../support/reports';
 import type { TestUser } from '../../support/users';
 import type { Scenario } from '../scenario';
@@ -84,6 +86,45 @@ export const scenarios: Scenario[] = [
       await openClient(page, app, user, CLIENT_NAME);
       await chooseClientAction(app, 'clients.deletion.action');
       await expect(app.getText('clients.deletion.message')).toBeVisible();
+    },
+  },
+  {
+    name: 'deletion-offline',
+    async showState({ page, app, user }) {
+      await createDetailedClient(user);
+      await openClient(page, app, user, CLIENT_NAME);
+      await chooseClientAction(app, 'clients.deletion.action');
+      await goOffline(page);
+      await app.getButton('common.actions.delete').click();
+      await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+    },
+  },
+  {
+    name: 'detail-local',
+    async showState({ page, app, user }) {
+      await storeLocalReports(page, user, [buildDraft()]);
+      await openClient(page, app, user, CLIENT_NAME);
+      await expect(app.getText('clients.detail.local')).toBeVisible();
+    },
+  },
+  {
+    name: 'saved',
+    async showState({ page, app, user }) {
+      await createDetailedClient(user);
+      await openClient(page, app, user, CLIENT_NAME);
+      await chooseClientAction(app, 'clients.editClient');
+      await app.getButton('common.actions.save').click();
+      await expect(app.getText('clients.saved')).toBeVisible();
+    },
+  },
+  {
+    name: 'form-discard',
+    async showState({ app, user }) {
+      await openClients(app, user);
+      await app.getButton('clients.newClient').click();
+      await app.getField('clients.fields.name').fill('Hugo');
+      await app.getButton('common.actions.back').click();
+      await expect(app.getText('common.discardChanges.message')).toBeVisible();
     },
   },
   {

@@ -7,7 +7,7 @@ import { expect } from '../../support/fixtures';
 import { createHistory } from '../../support/historyData';
 import { buildDemoPhoto, storeLocalReports } from '../../support/localReports';
 import { failRequests, goOffline, stallRequests } from '../../support/network';
-import { buildClient, createSentReport } from '../../support/reports';
+import { buildClient, createSentReport, createSignedReport } from '../../support/reports';
 import { createMember, setPlan, updateWorkspace } from '../../support/users';
 import type { Scenario } from '../scenario';
 
@@ -54,6 +54,33 @@ export const scenarios: Scenario[] = [
       await failRequests(page, 'GET /reports*');
       await app.open(user);
       await expect(app.getButton('common.actions.retry')).toBeVisible();
+    },
+  },
+  {
+    name: 'next-page-error',
+    async showState({ page, app, user }) {
+      const zones = [{ name: 'Front', note: 'No damage.' }];
+      for (let index = 0; index < 21; index += 1) {
+        await createSignedReport(user, { zones, subject: `Van ${index}` });
+      }
+      await failRequests(page, 'GET /reports*cursor=*');
+      await app.open(user);
+      await expect(async () => {
+        await app.scrollToEnd();
+        await expect(app.getButton('common.actions.retry')).toBeInViewport({ timeout: 300 });
+      }).toPass();
+      await app.scrollToEnd();
+    },
+  },
+  {
+    name: 'offline',
+    async showState({ page, app, user }) {
+      await setPlan(user, { productId: 'pro' });
+      await createHistory(user);
+      await app.open(user);
+      await page.waitForLoadState('networkidle');
+      await goOffline(page);
+      await expect(app.getText('history.offline.title')).toBeVisible();
     },
   },
   {
